@@ -1,0 +1,32 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list"
+import { type ReactNode, useEffect, useRef } from "react"
+
+import { ADD_BUTTON_CLEARANCE } from "@/lib/theme/layout"
+
+const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: ADD_BUTTON_CLEARANCE }
+
+// FlashList otherwise keeps the visible position, which hides a row that is added on top.
+const DISABLED = { disabled: true }
+
+type Props<T> = FlashListProps<T> & {
+  /** The list scrolls to its start when this value changes. */
+  scrollResetKey?: string
+}
+
+export function List<T>({ scrollResetKey, ...props }: Props<T>): ReactNode {
+  const listRef = useRef<FlashListRef<T>>(null)
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true })
+  }, [scrollResetKey])
+
+  return (
+    <FlashList
+      ref={listRef}
+      contentContainerStyle={CONTENT_STYLE}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={DISABLED}
+      {...props}
+    />
+  )
+}
