@@ -20,15 +20,7 @@ const IMPORT_ZONES = [
 const INTL_MISSING_IN_HERMES = ["RelativeTimeFormat", "Segmenter", "ListFormat"]
 
 module.exports = defineConfig([
-  globalIgnores([
-    "**/dist",
-    "**/.expo",
-    ".ci",
-    "android",
-    "ios",
-    "test-results",
-    "uniwind-env.d.ts",
-  ]),
+  globalIgnores(["**/dist", "**/.expo", "android", "ios", "test-results", "uniwind-env.d.ts"]),
   expoConfig,
   {
     plugins: { "import-sort": importSort },

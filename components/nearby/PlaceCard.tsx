@@ -15,7 +15,7 @@ import { FixStatus } from "./FixStatus"
 
 const RING_CLASSES = ["size-56", "size-42", "size-28"]
 
-/** A longer name takes a smaller font size. */
+/** A longer name takes a smaller font size, and the width of the pin icon. */
 const MAX_LARGE_NAME_LENGTH = 12
 
 export function PlaceCard({ place, distanceM }: PlaceWithDistance): ReactNode {
@@ -23,7 +23,8 @@ export function PlaceCard({ place, distanceM }: PlaceWithDistance): ReactNode {
   const { formatDistance } = useFormatters()
   const openCount = useAppStore(state => selectMemoGroup(state, place.id).openCount)
   const { base, shadow } = HUE_CLASSES[place.color]
-  const variant = place.name.length > MAX_LARGE_NAME_LENGTH ? "heading" : "title"
+  const isNameLong = place.name.length > MAX_LARGE_NAME_LENGTH
+  const variant = isNameLong ? "heading" : "title"
 
   return (
     <View className={`rounded-hero pb-[5px] ${shadow}`}>
@@ -32,11 +33,9 @@ export function PlaceCard({ place, distanceM }: PlaceWithDistance): ReactNode {
           {RING_CLASSES.map(size => (
             <View key={size} className={`absolute rounded-full opacity-25 ${size} ${shadow}`} />
           ))}
-          <View>
-            <Icon icon={MapPin} color="white" size={38} />
-          </View>
+          <View>{!isNameLong && <Icon icon={MapPin} color="white" size={38} />}</View>
         </View>
-        <View className="gap-0.5 pr-19 pb-2">
+        <View className={`gap-0.5 pb-2 ${isNameLong ? "pr-3" : "pr-19"}`}>
           <Text role="heading" variant={variant} className="text-white">
             {place.name}
             <Text variant={variant} className="font-normal text-white">

@@ -26,12 +26,14 @@ function PlaceChip({
   return (
     <Pressable
       role="radio"
+      aria-label={place.name}
+      accessibilityValue={{ text: formatDistance(distanceM) }}
       aria-checked={isSelected}
-      className={`min-h-11 flex-row items-center gap-2 rounded-full px-3.5 active:opacity-60 ${isSelected ? subtle : "bg-card"}`}
+      className={`min-h-11 max-w-60 flex-row items-center gap-2 rounded-full px-3.5 active:opacity-60 ${isSelected ? subtle : "bg-card"}`}
       onPress={selectPlace}
     >
       <View className={`size-2.5 rounded-full ${base}`} />
-      <Text variant="control" numberOfLines={1} className={`max-w-44 ${isSelected ? text : ""}`}>
+      <Text variant="control" numberOfLines={1} className={`shrink ${isSelected ? text : ""}`}>
         {place.name}
       </Text>
       {!isSelected && (
@@ -52,6 +54,7 @@ export function PlaceChips({ shownPlaceId }: { shownPlaceId: string }): ReactNod
     // FlatList takes its height from its rows, which grow with the system's text size.
     <FlatList
       horizontal
+      role="list"
       className="-mx-4"
       contentContainerClassName="gap-2 px-4"
       showsHorizontalScrollIndicator={false}

@@ -24,7 +24,7 @@ export function ColorPicker({ value, onChange }: Props): ReactNode {
       <Card
         role="radiogroup"
         aria-label={t("placeEditor.color")}
-        className="flex-row justify-between px-3 py-3"
+        className="flex-row justify-between px-2 py-3"
       >
         {PLACE_COLORS.map(color => (
           <RaisedPressable
@@ -33,9 +33,9 @@ export function ColorPicker({ value, onChange }: Props): ReactNode {
             aria-label={t(`colors.${color}`)}
             aria-checked={color === value}
             hue={color}
-            className="min-h-11"
+            className="max-w-14 flex-1 px-1"
             radiusClassName="rounded-control"
-            faceClassName="h-10 w-11"
+            faceClassName="h-10"
             onPress={() => selectColor(color)}
           >
             {color === value && <Icon icon={Check} color="white" strokeWidth={3} />}

@@ -53,7 +53,7 @@ export function PlaceRow({ place, distanceM }: ListedPlace): ReactNode {
       {isSwiping => (
         <Pressable
           role="button"
-          className="flex-row items-center gap-3 py-3.5 pr-2.5 pl-4 active:bg-muted"
+          className="flex-row items-center gap-3 py-3.5 pr-3 pl-4 active:bg-muted"
           onPress={isSwiping ? undefined : openEditor}
           {...deleteActionProps}
         >
@@ -72,7 +72,7 @@ export function PlaceRow({ place, distanceM }: ListedPlace): ReactNode {
             </View>
             {distanceM !== null && <DistanceLabel place={place} distanceM={distanceM} />}
           </View>
-          <View className="-ml-1.5">
+          <View className="-ml-1.5 hidden min-[360px]:flex">
             <Icon icon={ChevronRight} size={18} />
           </View>
         </Pressable>

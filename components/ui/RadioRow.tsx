@@ -29,12 +29,16 @@ export function RadioRow({
   return (
     <Pressable
       role="radio"
+      aria-label={label}
+      accessibilityValue={{ text: detail }}
       aria-checked={isSelected}
       className={`flex-row items-center gap-3 px-4 py-3.5 ${isSelected ? subtle : "active:bg-muted"}`}
       onPress={onPress}
     >
       {leading && <View className="w-6 items-center">{leading}</View>}
-      <Text className={mergeClasses("flex-1", isSelected && ["font-bold", text])}>{label}</Text>
+      <Text className={mergeClasses("min-w-0 flex-1", isSelected && ["font-bold", text])}>
+        {label}
+      </Text>
       {detail && (
         <Text variant="detail" className={mergeClasses(isSelected && text)}>
           {detail}

@@ -30,21 +30,23 @@ export function RaisedPressable({
   return (
     <Pressable
       role="button"
-      className={mergeClasses("pb-1", props.disabled && "opacity-40", className)}
+      className={mergeClasses(props.disabled && "opacity-40", className)}
       onPressIn={() => offsetY.set(withSpring(EDGE_HEIGHT, SHORT_SPRING))}
       onPressOut={() => offsetY.set(withSpring(0, SHORT_SPRING))}
       {...props}
     >
-      <View
-        className={`absolute inset-x-0 top-1 bottom-0 ${radiusClassName} ${HUE_CLASSES[hue].shadow}`}
-      />
-      <Animated.View style={faceStyle}>
+      <View className="pb-1">
         <View
-          className={`flex-row items-center justify-center ${radiusClassName} ${HUE_CLASSES[hue].base} ${faceClassName}`}
-        >
-          {children}
-        </View>
-      </Animated.View>
+          className={`absolute inset-x-0 top-1 bottom-0 ${radiusClassName} ${HUE_CLASSES[hue].shadow}`}
+        />
+        <Animated.View style={faceStyle}>
+          <View
+            className={`flex-row items-center justify-center ${radiusClassName} ${HUE_CLASSES[hue].base} ${faceClassName}`}
+          >
+            {children}
+          </View>
+        </Animated.View>
+      </View>
     </Pressable>
   )
 }

@@ -11,7 +11,7 @@ export function ToastBar({ message, action }: Props): ReactNode {
   useAnnouncement(message)
   return (
     <View className="min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-2 rounded-button bg-foreground py-1.5 pr-3.5 pl-4.5">
-      <Text variant="control" className="grow basis-22 py-1 text-background">
+      <Text variant="control" className="grow basis-18 py-1 text-background">
         {message}
       </Text>
       {action && (

@@ -1,6 +1,6 @@
 import { useRef, useState } from "react"
 
-export type PendingAction = { isPending: boolean; runAction: () => Promise<void> }
+export type PendingAction = { isPending: boolean; runAction: () => void }
 
 /** Tracks an asynchronous action, and ignores further calls while it is pending. */
 export function usePendingAction(action: () => Promise<void>): PendingAction {
@@ -8,11 +8,11 @@ export function usePendingAction(action: () => Promise<void>): PendingAction {
   // A second tap can arrive before isPending has rendered.
   const isRunning = useRef(false)
 
-  async function runAction(): Promise<void> {
+  function runAction(): void {
     if (isRunning.current) return
     isRunning.current = true
     setIsPending(true)
-    await action().finally(() => {
+    void action().finally(() => {
       isRunning.current = false
       setIsPending(false)
     })

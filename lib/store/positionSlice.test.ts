@@ -1,0 +1,229 @@
+import { afterEach, beforeEach, describe, expect, it, vi } from "vitest"
+
+import type { Fix } from "@/lib/location/fix"
+import { createTestTimestamp, HOME, OFFICE } from "@/test/records"
+import { createTestStore, type TestOptions } from "@/test/testServices"
+
+import { FIX_TIMEOUT_MS } from "./positionSlice"
+import { selectCurrentPlace, selectPreselectedPlaceId } from "./selectors"
+
+async function createPositionStore(options: TestOptions = {}) {
+  const store = await createTestStore({ places: [HOME, OFFICE], ...options })
+  return { ...store, getPlaceName: () => selectCurrentPlace(store.getState())?.place.name }
+}
+
+/** Starts a single request that stays pending until the test resolves it. */
+async function startPendingFix({
+  getState,
+  locationSource,
+}: Awaited<ReturnType<typeof createPositionStore>>) {
+  const fix = Promise.withResolvers<Fix>()
+  vi.spyOn(locationSource, "getFix").mockReturnValueOnce(fix.promise)
+  const request = getState().requestFix("never")
+  await vi.advanceTimersByTimeAsync(0)
+  return { request, resolveFix: fix.resolve }
+}
+
+beforeEach(() => {
+  vi.useFakeTimers({ now: new Date(createTestTimestamp(5)) })
+})
+
+afterEach(() => {
+  vi.useRealTimers()
+})
+
+describe("a single fix", () => {
+  it("is shared by concurrent requests", async () => {
+    const { getState, locationSource } = await createPositionStore()
+    const getFix = vi.spyOn(locationSource, "getFix")
+
+    const fixes = await Promise.all([
+      getState().requestFix("never"),
+      getState().requestFix("always"),
+    ])
+
+    expect(fixes).toMatchObject([{ latitude: 48 }, { latitude: 48 }])
+    expect(getFix).toHaveBeenCalledOnce()
+  })
+
+  it("is dropped when a newer watch fix arrived during its request", async () => {
+    const store = await createPositionStore()
+    const { request, resolveFix } = await startPendingFix(store)
+    store.locationSource.setPosition(OFFICE)
+
+    resolveFix({ ...HOME, fixedAt: createTestTimestamp(0) })
+    await request
+
+    expect(store.getPlaceName()).toBe("Office")
+  })
+
+  it("is applied despite an older timestamp when no watch fix arrived", async () => {
+    const store = await createPositionStore()
+    await store.getState().requestFix("never")
+    const { request, resolveFix } = await startPendingFix(store)
+
+    resolveFix({ ...OFFICE, fixedAt: createTestTimestamp(0) })
+    await request
+
+    expect(store.getPlaceName()).toBe("Office")
+  })
+
+  it("leaves the watch's place when it times out", async () => {
+    const store = await createPositionStore({ position: OFFICE })
+    await startPendingFix(store)
+    store.locationSource.setPosition(HOME)
+
+    await vi.advanceTimersByTimeAsync(FIX_TIMEOUT_MS)
+
+    expect(store.getPlaceName()).toBe("Home")
+  })
+
+  it("is ignored when it was requested before the app entered the background", async () => {
+    const store = await createPositionStore({ position: OFFICE })
+    const { request, resolveFix } = await startPendingFix(store)
+    store.getState().setForeground(false)
+    store.getState().setForeground(true)
+    await vi.advanceTimersByTimeAsync(0)
+
+    resolveFix({ ...HOME, fixedAt: createTestTimestamp(6) })
+    await request
+
+    expect(store.getPlaceName()).toBe("Office")
+  })
+})
+
+describe("the permission prompt", () => {
+  async function createUndeterminedStore(options: TestOptions = {}) {
+    const store = await createPositionStore(options)
+    store.locationSource.setPermission("undetermined")
+    return { ...store, requestAccess: vi.spyOn(store.locationSource, "requestAccess") }
+  }
+
+  it("does not appear while there are no places", async () => {
+    const { getState, requestAccess } = await createUndeterminedStore({ places: [] })
+
+    await getState().updatePosition("oncePerLaunch")
+
+    expect(requestAccess).not.toHaveBeenCalled()
+  })
+
+  it("appears by itself at most once a launch", async () => {
+    const { getState, locationSource, requestAccess } = await createUndeterminedStore()
+    requestAccess.mockImplementation(locationSource.getAccess)
+
+    await getState().updatePosition("oncePerLaunch")
+    await getState().updatePosition("oncePerLaunch")
+
+    expect(requestAccess).toHaveBeenCalledOnce()
+  })
+
+  it("is shared by concurrent requests", async () => {
+    const { getState, requestAccess } = await createUndeterminedStore()
+
+    await Promise.all([getState().requestFix("always"), getState().requestFix("always")])
+
+    expect(requestAccess).toHaveBeenCalledOnce()
+  })
+
+  it("does not count toward the fix timeout", async () => {
+    const { getState, requestAccess } = await createUndeterminedStore()
+    requestAccess.mockReturnValue(new Promise(() => {}))
+    void getState().requestFix("always")
+
+    await vi.advanceTimersByTimeAsync(2 * FIX_TIMEOUT_MS)
+
+    expect(getState().position.status).toBe("idle")
+  })
+})
+
+describe("the watch", () => {
+  async function createWatchingStore() {
+    const store = await createPositionStore()
+    const watch = vi.spyOn(store.locationSource, "watch")
+    await store.getState().requestFix("never")
+    const [onFix, onError] = watch.mock.lastCall!
+    return { ...store, onFix, onError }
+  }
+
+  it("ignores a move below 20 m", async () => {
+    const { getState, locationSource } = await createWatchingStore()
+
+    locationSource.setPosition({ latitude: 48.00017, longitude: 11 })
+
+    expect(selectCurrentPlace(getState())?.distanceM).toBe(0)
+  })
+
+  it("may stay silent without making the position unavailable", async () => {
+    const { getPlaceName } = await createWatchingStore()
+
+    await vi.advanceTimersByTimeAsync(3_600_000)
+
+    expect(getPlaceName()).toBe("Home")
+  })
+
+  it.each([
+    { toggleCount: 10, expectedWatchCount: 1 },
+    { toggleCount: 11, expectedWatchCount: 0 },
+  ])(
+    "leaves $expectedWatchCount watches after $toggleCount immediate toggles",
+    async ({ toggleCount, expectedWatchCount }) => {
+      const { getState, locationSource } = await createWatchingStore()
+
+      for (let index = 0; index < toggleCount; index++) {
+        getState().updateSettings({ liveUpdates: !getState().settings.liveUpdates })
+      }
+      await vi.advanceTimersByTimeAsync(0)
+
+      expect(locationSource.getWatchCount()).toBe(expectedWatchCount)
+    }
+  )
+
+  it("stops in the background", async () => {
+    const { getState, locationSource } = await createWatchingStore()
+
+    getState().setForeground(false)
+
+    expect(locationSource.getWatchCount()).toBe(0)
+  })
+
+  it("restarts on a refresh after watch() rejected", async () => {
+    const { getState, locationSource, getPlaceName } = await createPositionStore()
+    vi.spyOn(locationSource, "watch").mockRejectedValueOnce(new Error("Watch failed to start"))
+    await getState().requestFix("never")
+
+    await getState().refreshPosition()
+    locationSource.setPosition(OFFICE)
+
+    expect(getPlaceName()).toBe("Office")
+  })
+
+  it("makes the position unavailable when it reports an error", async () => {
+    const { getState, onError } = await createWatchingStore()
+
+    onError()
+
+    expect(getState().position.status).toBe("unavailable")
+  })
+
+  it("restarts on a return to the foreground after an error", async () => {
+    const { getState, locationSource, onError } = await createWatchingStore()
+    onError()
+
+    getState().setForeground(false)
+    getState().setForeground(true)
+    await vi.advanceTimersByTimeAsync(0)
+
+    expect(locationSource.getWatchCount()).toBe(1)
+  })
+
+  it("does not resume preselection with a fix cached before the background", async () => {
+    const { getState, locationSource, onFix } = await createWatchingStore()
+    locationSource.setMode("timeout")
+    getState().setForeground(false)
+    getState().setForeground(true)
+
+    onFix({ ...HOME, fixedAt: createTestTimestamp(0) })
+
+    expect(selectPreselectedPlaceId(getState())).toBeNull()
+  })
+})
