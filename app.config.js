@@ -47,6 +47,7 @@ module.exports = {
         motionUsagePermission: false,
       },
     ],
+    ["expo-navigation-bar", { enforceContrast: false }],
     ["expo-localization", { supportedLocales: LANGUAGES }],
     [
       "expo-splash-screen",

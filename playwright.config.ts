@@ -22,6 +22,7 @@ export default defineConfig({
   use: {
     baseURL: `http://localhost:${PREVIEW_PORT}`,
     viewport: { width: 390, height: 844 },
+    actionTimeout: 30_000,
     locale: "en-GB",
     launchOptions: { executablePath: findChromium() },
   },

@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar"
 import { StatusBar } from "expo-status-bar"
 import { setBackgroundColorAsync } from "expo-system-ui"
 import { type ReactNode, useEffect, useLayoutEffect } from "react"
@@ -26,6 +27,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ColorsContext value={colors}>
       <StatusBar style={theme === "dark" ? "light" : "dark"} />
+      <NavigationBar style="auto" />
       {children}
     </ColorsContext>
   )

@@ -3,7 +3,7 @@ import { useEffect } from "react"
 const TOAST_TIMEOUT_MS = 5_000
 const SCREEN_READER_TOAST_TIMEOUT_MS = 15_000
 
-/** Calls onTimeout once content has been shown long enough. New content restarts the timer. */
+/** Calls onTimeout when the timeout for content expires. New content restarts the timer. */
 export function useToastTimeout(
   content: object | null,
   onTimeout: () => void,
@@ -11,9 +11,9 @@ export function useToastTimeout(
 ): void {
   useEffect(() => {
     if (!content) return
-    const timer = isScreenReaderEnabled().then(isEnabled =>
+    const timerPromise = isScreenReaderEnabled().then(isEnabled =>
       setTimeout(onTimeout, isEnabled ? SCREEN_READER_TOAST_TIMEOUT_MS : TOAST_TIMEOUT_MS)
     )
-    return () => void timer.then(clearTimeout)
+    return () => void timerPromise.then(clearTimeout)
   }, [content, onTimeout, isScreenReaderEnabled])
 }

@@ -69,7 +69,7 @@ function createMemos({ name, open, done }: Sample): Memo[] {
     placeId: `sample-${name}`,
     text,
     done: done.includes(text),
-    createdAt: CREATED_AT,
+    createdAt: new Date(Date.parse(CREATED_AT) - index * 60_000).toISOString(),
     updatedAt: CREATED_AT,
     doneAt: done.includes(text) ? CREATED_AT : null,
   }))

@@ -4,7 +4,7 @@ import type { Memo } from "@/lib/memos/memo"
 import type { Place } from "@/lib/places/place"
 import type { Settings } from "@/lib/settings/settings"
 
-export type InitialData = { places?: Place[]; memos?: Memo[]; settings?: Partial<Settings> }
+type InitialData = { places?: Place[]; memos?: Memo[]; settings?: Partial<Settings> }
 
 /** Writes data to the storage behind AsyncStorage, from a page that does not run the app. */
 export async function seedStorage(page: Page, data: InitialData): Promise<void> {
@@ -67,8 +67,10 @@ export function findClippedTexts(page: Page): Promise<string[]> {
   return page.evaluate(() =>
     Array.from(document.querySelectorAll<HTMLElement>("div[dir], h1"))
       .filter(element => {
-        // The list role belongs to the place chips, which scroll sideways.
-        if (element.closest("[aria-hidden=true], [role=list]")) return false
+        if (element.closest("[aria-hidden=true]")) return false
+        // The place chips scroll sideways.
+        const group = element.closest("[role=radiogroup]")
+        if (group && getComputedStyle(group).overflowX === "auto") return false
         if (getComputedStyle(element).textOverflow === "ellipsis") return false
         const { left, right } = element.getBoundingClientRect()
         return element.scrollWidth > element.clientWidth + 1 || left < 0 || right > innerWidth

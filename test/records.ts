@@ -4,8 +4,8 @@ import { MAX_VALUE_BYTES } from "@/lib/storage/sizeLimit"
 
 const BASE_TIME_MS = Date.parse("2026-01-01T00:00:00.000Z")
 
-export function createTestTimestamp(minute: number): string {
-  return new Date(BASE_TIME_MS + minute * 60_000).toISOString()
+export function createTestTimestamp(offsetMinutes: number): string {
+  return new Date(BASE_TIME_MS + offsetMinutes * 60_000).toISOString()
 }
 
 export function createTestPlace(

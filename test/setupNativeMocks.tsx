@@ -14,7 +14,9 @@ vi.mock("uniwind", () => ({
 }))
 
 vi.mock("expo-haptics", () => ({
-  ImpactFeedbackStyle: { Light: "light", Medium: "medium" },
+  ImpactFeedbackStyle: { Light: "light" },
+  AndroidHaptics: { Context_Click: "context-click", Clock_Tick: "clock-tick" },
+  performAndroidHapticsAsync: vi.fn(),
   impactAsync: vi.fn(),
   selectionAsync: vi.fn(),
 }))
@@ -27,6 +29,8 @@ vi.mock("expo-localization", () => ({
 vi.mock("expo-constants", () => ({ default: { expoConfig: { version: "1.2.3" } } }))
 
 vi.mock("expo-font", () => ({ useFonts: vi.fn(() => [true, null]) }))
+
+vi.mock("expo-navigation-bar", () => ({ NavigationBar: () => null }))
 
 vi.mock("expo-splash-screen", () => ({ preventAutoHideAsync: vi.fn(), hide: vi.fn() }))
 

@@ -63,7 +63,8 @@ export async function setPosition(
 }
 
 export async function slideRange(rangeM: number) {
-  await fireEvent(screen.getByLabelText("Range"), "valueChange", RANGE_STEPS_M.indexOf(rangeM))
+  const [slider] = screen.getByLabelText("Range").queryAll(element => element.type === "RNCSlider")
+  await fireEvent(slider!, "valueChange", RANGE_STEPS_M.indexOf(rangeM))
 }
 
 /** Opens Settings, runs action there and returns to the tab. */

@@ -21,7 +21,10 @@ export function useEditorExit(hasChanges: boolean): (action: ExitAction) => Prom
   async function runExitAction(action: ExitAction): Promise<void> {
     if (status.current !== "editing") return
     status.current = "busy"
-    const closeEditor = await action()
+    const closeEditor = await action().catch(error => {
+      status.current = "editing"
+      throw error
+    })
     status.current = closeEditor ? "closing" : "editing"
     closeEditor?.()
   }

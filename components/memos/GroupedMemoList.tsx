@@ -7,42 +7,38 @@ import { Card } from "@/components/ui/Card"
 import { List } from "@/components/ui/List"
 import { Separator } from "@/components/ui/Separator"
 import { StateMessage } from "@/components/ui/StateMessage"
-import { SwipeToDelete } from "@/components/ui/SwipeToDelete"
 import {
   createGroupedListItems,
   type GroupedListItem,
   type MemoFilter,
 } from "@/lib/memos/memoListItems"
 import { selectListedPlaces, selectMemoGroups } from "@/lib/store/selectors"
-import { useAppStore } from "@/lib/store/useAppStore"
+import { useAppStoreWhileFocused } from "@/lib/store/useAppStore"
 
 import { MemoGroupHeader } from "./MemoGroupHeader"
-import { MemoRow } from "./MemoRow"
+import { SwipeableMemoRow } from "./SwipeableMemoRow"
 
 type Props = { filter: MemoFilter; query: string }
 
+function renderItem({ item }: { item: GroupedListItem }): ReactElement {
+  if (item.type === "groupHeader") {
+    return <MemoGroupHeader place={item.place} distanceM={item.distanceM} />
+  }
+  const { memo, color, isFirst, isLast } = item
+  return (
+    <Card hasRoundedTop={false} hasRoundedBottom={isLast} className={isLast ? "mb-3" : ""}>
+      {!isFirst && <Separator inset="icon" />}
+      <SwipeableMemoRow memo={memo} color={color} />
+    </Card>
+  )
+}
+
 export function GroupedMemoList({ filter, query }: Props): ReactNode {
   const { t } = useTranslation()
-  const places = useAppStore(selectListedPlaces)
-  const groups = useAppStore(selectMemoGroups)
-  const recentlyDoneMemoIds = useAppStore(state => state.recentlyDoneMemoIds)
-  const deleteMemos = useAppStore(state => state.deleteMemos)
+  const places = useAppStoreWhileFocused(selectListedPlaces)
+  const groups = useAppStoreWhileFocused(selectMemoGroups)
+  const recentlyDoneMemoIds = useAppStoreWhileFocused(state => state.recentlyDoneMemoIds)
   const items = createGroupedListItems({ places, groups, recentlyDoneMemoIds, filter, query })
-
-  function renderItem({ item }: { item: GroupedListItem }): ReactElement {
-    if (item.type === "groupHeader") {
-      return <MemoGroupHeader place={item.place} distanceM={item.distanceM} />
-    }
-    const { memo, color, isFirst, isLast } = item
-    return (
-      <Card hasRoundedTop={false} hasRoundedBottom={isLast} className={isLast ? "mb-3" : ""}>
-        {!isFirst && <Separator inset="icon" />}
-        <SwipeToDelete key={memo.id} onDelete={() => deleteMemos([memo.id])}>
-          {isSwiping => <MemoRow memo={memo} color={color} isSwiping={isSwiping} />}
-        </SwipeToDelete>
-      </Card>
-    )
-  }
 
   const emptyMessage = query ? (
     <StateMessage

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next"
 import { DeleteButton } from "@/components/editor/DeleteButton"
 import { EditorScreen } from "@/components/editor/EditorScreen"
 import { useEditorExit } from "@/components/editor/useEditorExit"
+import { useInitialValue } from "@/components/editor/useInitialValue"
 import { Card } from "@/components/ui/Card"
 import { SwitchRow } from "@/components/ui/SwitchRow"
 import { useConfirmation } from "@/lib/confirmation/useConfirmation"
@@ -26,8 +27,9 @@ export function MemoEditorScreen({ navigation, route: { params } }: Props): Reac
   const showConfirmation = useConfirmation()
   const saveMemo = useAppStore(state => state.saveMemo)
   const deleteMemos = useAppStore(state => state.deleteMemos)
-  // The first value is kept, so that the screen does not change while it closes after a deletion.
-  const [memo] = useState(useAppStore(state => state.memos.find(({ id }) => id === params.memoId)))
+  const memo = useInitialValue(
+    useAppStore(state => state.memos.find(({ id }) => id === params.memoId))
+  )
   const [refusal, setRefusal] = useState<Refusal | null>(null)
 
   const { control, handleSubmit } = useMemoForm(memo, params)

@@ -1,18 +1,18 @@
-import { impactAsync, ImpactFeedbackStyle } from "expo-haptics"
 import type { ReactNode } from "react"
 import { Pressable, View } from "react-native"
 
 import { Checkbox } from "@/components/ui/Checkbox"
 import { Text } from "@/components/ui/Text"
 import { useDeleteAction } from "@/components/ui/useDeleteAction"
+import { playImpactHaptic } from "@/lib/haptics/haptics"
 import type { Memo } from "@/lib/memos/memo"
 import { useRootNavigation } from "@/lib/navigation/useRootNavigation"
 import type { PlaceColor } from "@/lib/places/place"
 import { useAppStore } from "@/lib/store/useAppStore"
 
-type Props = { memo: Memo; color: PlaceColor | null; isSwiping?: boolean }
+export type MemoRowProps = { memo: Memo; color: PlaceColor | null; isSwiping?: boolean }
 
-export function MemoRow({ memo, color, isSwiping = false }: Props): ReactNode {
+export function MemoRow({ memo, color, isSwiping = false }: MemoRowProps): ReactNode {
   const navigation = useRootNavigation()
   const lineCount = useAppStore(state => state.settings.lineCount)
   const isRecentlyDone = useAppStore(state => state.recentlyDoneMemoIds.includes(memo.id))
@@ -22,7 +22,7 @@ export function MemoRow({ memo, color, isSwiping = false }: Props): ReactNode {
 
   function toggleDone(): void {
     if (isSwiping) return
-    void impactAsync(ImpactFeedbackStyle.Light)
+    playImpactHaptic()
     toggleMemoDone(memo.id)
   }
 

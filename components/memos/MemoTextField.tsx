@@ -6,6 +6,7 @@ import { View } from "react-native"
 import { FieldFooter } from "@/components/editor/FieldFooter"
 import { TextInput } from "@/components/ui/TextInput"
 import { MAX_MEMO_TEXT_LENGTH, type MemoDraft } from "@/lib/memos/memo"
+import { HUE_CLASSES } from "@/lib/theme/hues"
 
 type Props = { control: Control<MemoDraft>; autoFocus: boolean }
 
@@ -22,7 +23,7 @@ export function MemoTextField({ control, autoFocus }: Props): ReactNode {
         ref={ref}
         aria-label={t("memoEditor.text")}
         placeholder={t("memoEditor.placeholder")}
-        className={`max-h-64 min-h-36 resize-none rounded-card border-2 bg-card px-3.5 py-3.5 text-input ${error ? "border-destructive-foreground" : "border-card"}`}
+        className={`max-h-64 min-h-36 resize-none rounded-card border-2 bg-card px-3.5 py-3.5 text-input ${error ? HUE_CLASSES.destructive.border : "border-card"}`}
         textAlignVertical="top"
         multiline
         autoFocus={autoFocus}

@@ -33,7 +33,7 @@ export function PlacePicker({ control }: Props): ReactNode {
     fieldState: { error },
   } = useController({ control, name: "placeId" })
   const [isExpanded, setIsExpanded] = useState(false)
-  // Hundreds of rows render in a transition, so that the tap answers at once.
+  // Hundreds of rows render in a transition, which does not block input.
   const [isExpanding, startTransition] = useTransition()
   const shownPlaces = isExpanded
     ? places

@@ -13,7 +13,7 @@ export function useMemoForm(
   { placeId, createdPlaceId }: RootStackParamList["MemoEditor"]
 ): UseFormReturn<MemoDraft> {
   const preselectedPlaceId = useAppStore(state => (memo ? null : selectPreselectedPlaceId(state)))
-  // A memo can outlive its place. Its picker then starts empty.
+  // memo.placeId can reference a missing place. The picker then starts empty.
   const memoPlaceId = useAppStore(
     state => state.places.find(place => place.id === memo?.placeId)?.id
   )

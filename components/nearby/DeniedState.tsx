@@ -14,7 +14,7 @@ export function DeniedState(): ReactNode {
   const { t } = useTranslation()
   const problem = useAppStore(selectPositionProblem)
   const canAskAgain = useAppStore(state => state.position.access?.canAskAgain)
-  const refreshPosition = useAppStore(state => state.refreshPosition)
+  const requestFixByUser = useAppStore(state => state.requestFixByUser)
   const openSystemSettings = useAppStore(state => state.openSystemSettings)
   const SettingsButton = canAskAgain ? SecondaryButton : Button
 
@@ -25,7 +25,7 @@ export function DeniedState(): ReactNode {
       title={t(`position.${problem}`)}
       message={t(`position.${problem}Message`)}
     >
-      {canAskAgain && <Button label={t("common.allowLocation")} onPress={refreshPosition} />}
+      {canAskAgain && <Button label={t("common.allowLocation")} onPress={requestFixByUser} />}
       <SettingsButton label={t("common.openSettings")} onPress={openSystemSettings} />
       <ShowAllMemosButton />
     </StateView>

@@ -25,7 +25,7 @@ export function FixStatus({ color }: Props): ReactNode {
   const { formatAccuracy, formatTime } = useFormatters()
   const { lastFix, staleSince, hasWatchFailed } = useAppStore(state => state.position)
   const isLive = useAppStore(state => state.settings.liveUpdates) && !hasWatchFailed
-  const { isPending, runAction } = usePendingAction(useAppStore(state => state.refreshPosition))
+  const { isPending, runAction } = usePendingAction(useAppStore(state => state.requestFixByUser))
   if (!lastFix) return null
 
   function describeFix(fix: Fix): string {

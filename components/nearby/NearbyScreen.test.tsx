@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native"
 import { describe, expect, it, vi } from "vitest"
 
-import { FIX_TIMEOUT_MS } from "@/lib/store/positionSlice"
+import { FIX_TIMEOUT_MS } from "@/lib/location/fetchFix"
 import { FAR_POSITION, HOME, HOME_MEMO, OFFICE, OFFICE_MEMO } from "@/test/records"
 import { advanceTime, renderApp, setAppState } from "@/test/renderApp"
 import type { TestServices } from "@/test/testServices"
@@ -196,6 +196,7 @@ describe("permission denied", () => {
     })
 
     await setAppState("background")
+    locationSource.setPermission("denied")
     dialog.resolve()
     await setAppState("active")
 

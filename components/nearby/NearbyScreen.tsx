@@ -25,13 +25,13 @@ const STATE_COMPONENTS: Record<NearbyStatus, () => ReactNode> = {
 export function NearbyScreen(): ReactNode {
   const { t } = useTranslation()
   const StateComponent = STATE_COMPONENTS[useAppStore(selectNearbyStatus)]
-  const updatePosition = useAppStore(state => state.updatePosition)
+  const requestFixIfPlacesExist = useAppStore(state => state.requestFixIfPlacesExist)
   // Unlike focus, this does not change when Settings or an editor closes, which must take no fix.
   const isActiveTab = useNavigationState(state => state.routes[state.index]?.name === "Nearby")
 
   useEffect(() => {
-    if (isActiveTab) void updatePosition("oncePerLaunch")
-  }, [isActiveTab, updatePosition])
+    if (isActiveTab) void requestFixIfPlacesExist("oncePerLaunch")
+  }, [isActiveTab, requestFixIfPlacesExist])
 
   return (
     <TabScreen title={t("tabs.Nearby")}>

@@ -1,8 +1,9 @@
-import { selectionAsync } from "expo-haptics"
 import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
 import { FlatList, Pressable, View } from "react-native"
 
 import { Text } from "@/components/ui/Text"
+import { playSelectionHaptic } from "@/lib/haptics/haptics"
 import { useFormatters } from "@/lib/i18n/useFormatters"
 import type { PlaceWithDistance } from "@/lib/places/placeOrder"
 import { selectPlacesInRange } from "@/lib/store/selectors"
@@ -19,7 +20,7 @@ function PlaceChip({
   const { base, subtle, text } = HUE_CLASSES[place.color]
 
   function selectPlace(): void {
-    void selectionAsync()
+    playSelectionHaptic()
     setSelectedPlace(place.id)
   }
 
@@ -47,6 +48,7 @@ function PlaceChip({
 
 /** Lists the places in range, nearest first, if there are at least two. */
 export function PlaceChips({ shownPlaceId }: { shownPlaceId: string }): ReactNode {
+  const { t } = useTranslation()
   const places = useAppStore(selectPlacesInRange)
   if (places.length < 2) return null
 
@@ -54,7 +56,8 @@ export function PlaceChips({ shownPlaceId }: { shownPlaceId: string }): ReactNod
     // FlatList takes its height from its rows, which grow with the system's text size.
     <FlatList
       horizontal
-      role="list"
+      role="radiogroup"
+      aria-label={t("tabs.Places")}
       className="-mx-4"
       contentContainerClassName="gap-2 px-4"
       showsHorizontalScrollIndicator={false}

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native"
-import { impactAsync } from "expo-haptics"
+import { impactAsync, performAndroidHapticsAsync } from "expo-haptics"
+import { Platform } from "react-native"
 import { expect, it } from "vitest"
 
 import { RECENTLY_DONE_TIMEOUT_MS } from "@/lib/store/memosSlice"
@@ -9,7 +10,7 @@ import { getBadgeCount, getMemoTexts, pressButton, pressCheckbox } from "@/test/
 
 const DATA = { places: [HOME], memos: [HOME_MEMO, DONE_HOME_MEMO] }
 
-it("draws a tick before its write finishes", async () => {
+it("draws a toggle before its write finishes", async () => {
   const { storage } = await renderApp(DATA)
   storage.setItem.mockReturnValue(new Promise(() => {}))
 
@@ -19,15 +20,15 @@ it("draws a tick before its write finishes", async () => {
   expect(getBadgeCount("Nearby")).toBeNull()
 })
 
-it("gives haptic feedback on a tick", async () => {
+it("gives haptic feedback on a toggle", async () => {
   await renderApp(DATA)
 
   await pressCheckbox(HOME_MEMO.text)
 
-  expect(impactAsync).toHaveBeenCalledOnce()
+  expect(Platform.OS === "ios" ? impactAsync : performAndroidHapticsAsync).toHaveBeenCalledOnce()
 })
 
-it("moves a ticked row to Done after the timeout", async () => {
+it("moves a checked row to Done after the timeout", async () => {
   await renderApp(DATA)
   await pressCheckbox(HOME_MEMO.text)
 
@@ -37,7 +38,7 @@ it("moves a ticked row to Done after the timeout", async () => {
   expect(screen.getByText("Done (2)")).toBeOnTheScreen()
 })
 
-it("keeps a row open when its tick is reversed within the timeout", async () => {
+it("keeps a row open when its toggle is reversed within the timeout", async () => {
   await renderApp(DATA)
   await pressCheckbox(HOME_MEMO.text)
   await advanceTime(RECENTLY_DONE_TIMEOUT_MS - 1)

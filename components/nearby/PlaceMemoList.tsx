@@ -13,7 +13,7 @@ import { createPlaceListItems, type PlaceListItem } from "@/lib/memos/memoListIt
 import { useRootNavigation } from "@/lib/navigation/useRootNavigation"
 import type { Place } from "@/lib/places/place"
 import { selectMemoGroup } from "@/lib/store/selectors"
-import { useAppStore } from "@/lib/store/useAppStore"
+import { useAppStoreWhileFocused } from "@/lib/store/useAppStore"
 
 import { DoneHeader } from "./DoneHeader"
 import { useRefreshControl } from "./useRefreshControl"
@@ -38,8 +38,8 @@ export function PlaceMemoList({ place, children }: Props): ReactNode {
   const { t } = useTranslation()
   const navigation = useRootNavigation()
   const refreshControl = useRefreshControl()
-  const { memos } = useAppStore(state => selectMemoGroup(state, place.id))
-  const recentlyDoneMemoIds = useAppStore(state => state.recentlyDoneMemoIds)
+  const { memos } = useAppStoreWhileFocused(state => selectMemoGroup(state, place.id))
+  const recentlyDoneMemoIds = useAppStoreWhileFocused(state => state.recentlyDoneMemoIds)
   const [expandedPlaceId, setExpandedPlaceId] = useState<string | null>(null)
   const isDoneExpanded = expandedPlaceId === place.id
   const items = createPlaceListItems({

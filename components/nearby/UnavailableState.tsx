@@ -24,7 +24,7 @@ export function UnavailableState(): ReactNode {
   const lastFix = useAppStore(state => state.position.lastFix)
   const lastSeenPlace = useAppStore(selectLastSeenPlace)
   const { isPending, runAction: retryFix } = usePendingAction(
-    useAppStore(state => state.refreshPosition)
+    useAppStore(state => state.requestFixByUser)
   )
 
   const title = t(`position.${problem}`)

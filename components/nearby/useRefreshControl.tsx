@@ -8,7 +8,7 @@ import { useColors } from "@/lib/theme/colors"
 /** Returns an element and not a component, because Android's ScrollView clones and wraps it. */
 export function useRefreshControl(): ReactElement<RefreshControlProps> {
   const colors = useColors()
-  const { isPending, runAction } = usePendingAction(useAppStore(state => state.refreshPosition))
+  const { isPending, runAction } = usePendingAction(useAppStore(state => state.requestFixByUser))
   return (
     <RefreshControl
       refreshing={isPending}

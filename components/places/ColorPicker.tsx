@@ -1,4 +1,3 @@
-import { selectionAsync } from "expo-haptics"
 import Check from "lucide-react-native/icons/check"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
@@ -7,6 +6,7 @@ import { Card } from "@/components/ui/Card"
 import { Icon } from "@/components/ui/Icon"
 import { RaisedPressable } from "@/components/ui/RaisedPressable"
 import { Section } from "@/components/ui/Section"
+import { playSelectionHaptic } from "@/lib/haptics/haptics"
 import { PLACE_COLORS, type PlaceColor } from "@/lib/places/place"
 
 type Props = { value: PlaceColor; onChange: (color: PlaceColor) => void }
@@ -15,7 +15,7 @@ export function ColorPicker({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation()
 
   function selectColor(color: PlaceColor): void {
-    void selectionAsync()
+    playSelectionHaptic()
     onChange(color)
   }
 

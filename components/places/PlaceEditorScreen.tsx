@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next"
 import { DeleteButton } from "@/components/editor/DeleteButton"
 import { EditorScreen } from "@/components/editor/EditorScreen"
 import { useEditorExit } from "@/components/editor/useEditorExit"
+import { useInitialValue } from "@/components/editor/useInitialValue"
 import { useConfirmation } from "@/lib/confirmation/useConfirmation"
 import { requiresConfirmation } from "@/lib/location/fix"
 import type { RootStackParamList } from "@/lib/navigation/routes"
@@ -28,9 +29,8 @@ export function PlaceEditorScreen({ navigation, route: { params } }: Props): Rea
   const showConfirmation = useConfirmation()
   const confirmDeletePlace = useDeletePlace()
   const savePlace = useAppStore(state => state.savePlace)
-  // The first value is kept, so that the screen does not change while it closes after a change.
-  const [places] = useState(useAppStore(state => state.places))
-  const place = places.find(({ id }) => id === params.placeId)
+  const places = useInitialValue(useAppStore(state => state.places))
+  const place = useInitialValue(places.find(({ id }) => id === params.placeId))
   const [refusal, setRefusal] = useState<Refusal | null>(null)
 
   const form = useForm<PlaceFormValues>({

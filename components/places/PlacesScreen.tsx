@@ -12,14 +12,14 @@ import { Separator } from "@/components/ui/Separator"
 import { StateView } from "@/components/ui/StateView"
 import { useRootNavigation } from "@/lib/navigation/useRootNavigation"
 import { selectListedPlaces } from "@/lib/store/selectors"
-import { useAppStore } from "@/lib/store/useAppStore"
+import { useAppStoreWhileFocused } from "@/lib/store/useAppStore"
 
 import { PlaceRow } from "./PlaceRow"
 
 export function PlacesScreen(): ReactNode {
   const { t } = useTranslation()
   const navigation = useRootNavigation()
-  const places = useAppStore(selectListedPlaces)
+  const places = useAppStoreWhileFocused(selectListedPlaces)
   const openEditor = (): void => navigation.navigate("PlaceEditor", {})
 
   return (

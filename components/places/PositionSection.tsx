@@ -25,16 +25,16 @@ type Props = { place: Place | undefined; color: PlaceColor; draftFix: DraftFix }
 
 export function PositionSection({ place, color, draftFix }: Props): ReactNode {
   const { t } = useTranslation()
-  const { formatAccuracy, formatDistance } = useFormatters()
+  const { formatAccuracy, formatDistance, formatTime } = useFormatters()
   const { fix, status, updateFix } = draftFix
   const position = fix ?? place
-  const isFixApproximate = fix !== null && requiresConfirmation(fix)
+  const isConfirmationRequired = fix !== null && requiresConfirmation(fix)
 
   function describePosition({ accuracyM }: MeasuredPosition): string {
     const accuracy =
       accuracyM === null ? t("placeEditor.accuracyUnknown") : formatAccuracy(accuracyM)
     if (!fix) return accuracy
-    if (!place) return joinDetails(accuracy, t("placeEditor.justNow"))
+    if (!place) return joinDetails(accuracy, formatTime(fix.fixedAt))
     const distance = formatDistance(calculateDistanceM(place, fix))
     return joinDetails(accuracy, t("placeEditor.movesBy", { distance }))
   }
@@ -54,7 +54,7 @@ export function PositionSection({ place, color, draftFix }: Props): ReactNode {
               </Text>
             </View>
           </View>
-          {(place || isFixApproximate) && (
+          {(place || isConfirmationRequired) && (
             <>
               <Separator inset="text" />
               <ActionRow
@@ -69,7 +69,7 @@ export function PositionSection({ place, color, draftFix }: Props): ReactNode {
         </Card>
       )}
       {status === "failed" && <FixFailureNotice onRetry={updateFix} />}
-      {isFixApproximate && (
+      {isConfirmationRequired && (
         <Notice icon={TriangleAlert} hue="warning" message={t("placeEditor.approximateWarning")} />
       )}
     </Section>

@@ -8,31 +8,38 @@ export type DraftFix = {
   /** The last fix that this editor received. A failed update keeps it. */
   fix: Fix | null
   status: "idle" | "locating" | "failed"
-  updateFix: () => Promise<void>
+  updateFix: () => void
 }
 
 /** Holds the place editor's own fix. For a new place it requests one without a tap. */
 export function useDraftFix(isNewPlace: boolean): DraftFix {
   const requestFix = useAppStore(state => state.requestFix)
-  const hasAccess = useAppStore(selectHasLocationAccess)
   const [fix, setFix] = useState<Fix | null>(null)
-  const [status, setStatus] = useState<DraftFix["status"]>(isNewPlace ? "locating" : "idle")
+  const needsFirstFix = isNewPlace && !fix
+  const [status, setStatus] = useState<DraftFix["status"]>(needsFirstFix ? "locating" : "idle")
+
+  // hasAccess turns true when the user grants access in the system settings and returns.
+  const hasAccess = useAppStore(selectHasLocationAccess)
+  const [hadAccess, setHadAccess] = useState(hasAccess)
+  if (hasAccess !== hadAccess) {
+    setHadAccess(hasAccess)
+    if (hasAccess && status === "failed") setStatus(needsFirstFix ? "locating" : "idle")
+  }
 
   function applyResult(result: Fix | null): void {
     if (result) setFix(result)
     setStatus(result ? "idle" : "failed")
   }
 
-  function updateFix(): Promise<void> {
-    setStatus("locating")
-    return requestFix("always").then(applyResult)
-  }
-
-  const takeFirstFix = useEffectEvent(() => {
-    if (isNewPlace && !fix) void requestFix("oncePerLaunch").then(applyResult)
+  const requestFirstFix = useEffectEvent(() => {
+    if (needsFirstFix) void requestFix("oncePerLaunch").then(applyResult)
   })
-  // hasAccess changes when the user grants access in the system settings and returns.
-  useEffect(() => takeFirstFix(), [hasAccess])
+  useEffect(() => requestFirstFix(), [hasAccess])
+
+  function updateFix(): void {
+    setStatus("locating")
+    void requestFix("always").then(applyResult)
+  }
 
   return { fix, status, updateFix }
 }

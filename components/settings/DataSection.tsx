@@ -11,13 +11,14 @@ import { Card } from "@/components/ui/Card"
 import { Notice } from "@/components/ui/Notice"
 import { Section } from "@/components/ui/Section"
 import { Separator } from "@/components/ui/Separator"
+import { selectIsReadOnly } from "@/lib/store/selectors"
 import { useAppStore } from "@/lib/store/useAppStore"
 
 import { useDataActions } from "./useDataActions"
 
 export function DataSection(): ReactNode {
   const { t } = useTranslation()
-  const isReadOnly = useAppStore(state => state.storageStatus !== "ready")
+  const isReadOnly = useAppStore(selectIsReadOnly)
   const { outcome, exportAction, importAction, deleteAllAction } = useDataActions()
 
   return (

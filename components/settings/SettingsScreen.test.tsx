@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native"
+import { fireEvent, screen } from "@testing-library/react-native"
 import { type Locale, useLocales } from "expo-localization"
 import { Uniwind } from "uniwind"
 import { describe, expect, it, vi } from "vitest"
@@ -19,6 +19,17 @@ it("keeps a changed setting after a restart", async () => {
   await pressButton("Settings")
 
   expect(screen.getByText("750 m")).toBeOnTheScreen()
+})
+
+it("moves the range by one step on a screen reader's increment", async () => {
+  await renderApp()
+  await pressButton("Settings")
+
+  await fireEvent(screen.getByLabelText("Range"), "accessibilityAction", {
+    nativeEvent: { actionName: "increment" },
+  })
+
+  expect(screen.getByLabelText("Range")).toHaveAccessibilityValue({ text: "750\u00a0m" })
 })
 
 it("applies the theme at once", async () => {

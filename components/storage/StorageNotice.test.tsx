@@ -45,7 +45,7 @@ describe("a newer schemaVersion", () => {
     expect(getMemoTexts()).toEqual([HOME_MEMO.text])
   })
 
-  it("refuses a tick with a toast", async () => {
+  it("refuses a toggle with a toast", async () => {
     await renderApp({ ...DATA, schemaVersion: 2 })
 
     await pressCheckbox(HOME_MEMO.text)

@@ -6,7 +6,7 @@ import { ADD_BUTTON_CLEARANCE } from "@/lib/theme/layout"
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: ADD_BUTTON_CLEARANCE }
 
 // FlashList otherwise keeps the visible position, which hides a row that is added on top.
-const DISABLED = { disabled: true }
+const POSITION_MAINTENANCE = { disabled: true }
 
 type Props<T> = FlashListProps<T> & {
   /** The list scrolls to its start when this value changes. */
@@ -25,7 +25,7 @@ export function List<T>({ scrollResetKey, ...props }: Props<T>): ReactNode {
       contentContainerStyle={CONTENT_STYLE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={DISABLED}
+      maintainVisibleContentPosition={POSITION_MAINTENANCE}
       {...props}
     />
   )

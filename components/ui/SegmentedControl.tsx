@@ -1,8 +1,8 @@
-import { selectionAsync } from "expo-haptics"
 import { type ReactNode, useState } from "react"
 import { type LayoutRectangle, Pressable, View } from "react-native"
 import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated"
 
+import { playSelectionHaptic } from "@/lib/haptics/haptics"
 import { SHORT_SPRING } from "@/lib/theme/motion"
 
 import { Text } from "./Text"
@@ -37,7 +37,7 @@ export function SegmentedControl<T extends string | number>({
 
   function selectValue(nextValue: T): void {
     if (nextValue === value) return
-    void selectionAsync()
+    playSelectionHaptic()
     onChange(nextValue)
   }
 

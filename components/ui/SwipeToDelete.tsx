@@ -1,8 +1,9 @@
-import { impactAsync, ImpactFeedbackStyle } from "expo-haptics"
 import Trash from "lucide-react-native/icons/trash-2"
 import { type ReactNode, useRef, useState } from "react"
-import { View } from "react-native"
+import { Keyboard, View } from "react-native"
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable"
+
+import { playImpactHaptic } from "@/lib/haptics/haptics"
 
 import { Icon } from "./Icon"
 
@@ -32,7 +33,9 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
   }
 
   async function handleOpen(): Promise<void> {
-    void impactAsync(ImpactFeedbackStyle.Medium)
+    playImpactHaptic()
+    // On Android the keyboard would cover the undo bar.
+    Keyboard.dismiss()
     await onDelete()
     // The row is still mounted if the deletion was cancelled or refused.
     swipeableRef.current?.close()

@@ -18,6 +18,8 @@ export function ToastBar({ message, action }: Props): ReactNode {
         <TextButton
           label={action.label}
           labelClassName="font-bold text-background underline"
+          // The toast's container captures any move above 2 points, even with swipeable={false}.
+          isCancelable={false}
           onPress={action.onPress}
         />
       )}

@@ -23,13 +23,17 @@ it("keeps the records that the backup lacks", () => {
 })
 
 it.each([
-  { minute: 1, expectedText: "Imported" },
-  { minute: 0, expectedText: HOME_MEMO.text },
-  { minute: -1, expectedText: HOME_MEMO.text },
+  { offsetMinutes: 1, expectedText: "Imported" },
+  { offsetMinutes: 0, expectedText: HOME_MEMO.text },
+  { offsetMinutes: -1, expectedText: HOME_MEMO.text },
 ])(
-  "keeps $expectedText when the imported memo is $minute minutes newer",
-  ({ minute, expectedText }) => {
-    const importedMemo = { ...HOME_MEMO, text: "Imported", updatedAt: createTestTimestamp(minute) }
+  "keeps $expectedText when the imported memo is $offsetMinutes minutes newer",
+  ({ offsetMinutes, expectedText }) => {
+    const importedMemo = {
+      ...HOME_MEMO,
+      text: "Imported",
+      updatedAt: createTestTimestamp(offsetMinutes),
+    }
 
     const { memos } = mergeBackup(
       { places: [], memos: [HOME_MEMO] },

@@ -1,5 +1,6 @@
 import { File } from "expo-file-system"
 import { shareAsync } from "expo-sharing"
+import { Platform } from "react-native"
 import { expect, it, vi } from "vitest"
 
 import { expoFileService } from "./expoFileService"
@@ -8,6 +9,8 @@ const { writeFile, deleteDirectory } = vi.hoisted(() => ({
   writeFile: vi.fn(),
   deleteDirectory: vi.fn(),
 }))
+
+vi.mock("react-native", () => ({ Platform: {} }))
 
 vi.mock("expo-sharing", () => ({ shareAsync: vi.fn() }))
 
@@ -48,3 +51,19 @@ it("resolves to null when the picker is cancelled", async () => {
 
   expect(await expoFileService.pickFile()).toBeNull()
 })
+
+it.each([
+  { OS: "ios", expectedDeleteCount: 1 },
+  { OS: "android", expectedDeleteCount: 0 },
+])(
+  "deletes a picked file $expectedDeleteCount times on $OS",
+  async ({ OS, expectedDeleteCount }) => {
+    Object.assign(Platform, { OS })
+    const file = { size: 2, bytes: vi.fn(), delete: vi.fn() }
+    vi.mocked(File.pickFileAsync).mockResolvedValue({ result: file, canceled: false } as never)
+
+    await (await expoFileService.pickFile())?.readBytes()
+
+    expect(file.delete).toHaveBeenCalledTimes(expectedDeleteCount)
+  }
+)

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system"
 import { shareAsync } from "expo-sharing"
+import { Platform } from "react-native"
 
 import type { FileService } from "./fileService"
 
@@ -12,6 +13,13 @@ function getShareDirectory(): Directory {
 function deleteSharedFiles(): void {
   const directory = getShareDirectory()
   if (directory.exists) directory.delete()
+}
+
+async function readPickedFile(file: File): Promise<Uint8Array> {
+  const bytes = await file.bytes()
+  // iOS picks a temporary copy. On Android, file is the user's own document.
+  if (Platform.OS === "ios") file.delete()
+  return bytes
 }
 
 export const expoFileService: FileService = {
@@ -27,7 +35,7 @@ export const expoFileService: FileService = {
   async pickFile() {
     // No MIME filter: mail apps and cloud drives report JSON files under other types.
     const { result: file } = await File.pickFileAsync({ mimeTypes: "*/*" })
-    return file && { sizeBytes: file.size, readBytes: () => file.bytes() }
+    return file && { sizeBytes: file.size, readBytes: () => readPickedFile(file) }
   },
 
   deleteSharedFiles,

@@ -15,3 +15,7 @@ export function isApproximate({ accuracyM }: MeasuredPosition): boolean {
 export function requiresConfirmation(position: MeasuredPosition): boolean {
   return position.accuracyM === null || isApproximate(position)
 }
+
+export function isFixOlderThan(fix: Fix, timestamp: string | null | undefined): boolean {
+  return timestamp ? fix.fixedAt < timestamp : false
+}

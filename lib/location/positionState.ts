@@ -7,7 +7,7 @@ export type PositionState = {
   /** Kept while status is "unavailable". */
   lastFix: Fix | null
   access: LocationAccess | null
-  /** Set when the app enters the background, and null again once a fix has arrived or failed. */
+  /** When the app last entered or left the foreground. null once a fix has arrived or failed. */
   staleSince: string | null
   hasWatchFailed: boolean
 }

@@ -16,7 +16,7 @@ export function sortMemosByDoneAt(memos: Memo[]): Memo[] {
   )
 }
 
-/** A memo in recentlyDoneMemoIds counts as open, so that its row stays under the user's finger. */
+/** A memo in recentlyDoneMemoIds counts as open, so that its row keeps its index. */
 export function partitionMemos(memos: Memo[], recentlyDoneMemoIds: string[]): PartitionedMemos {
   const openMemos: Memo[] = []
   const doneMemos: Memo[] = []

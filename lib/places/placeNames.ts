@@ -10,8 +10,8 @@ export function normalizeName(name: string): string {
 /** Returns name, or name with the first suffix " (2)", " (3)", ... that is not in normalizedNames. */
 export function createUniqueName(name: string, normalizedNames: ReadonlySet<string>): string {
   let uniqueName = name
-  for (let number = 2; normalizedNames.has(normalizeName(uniqueName)); number++) {
-    const suffix = ` (${number})`
+  for (let suffixNumber = 2; normalizedNames.has(normalizeName(uniqueName)); suffixNumber++) {
+    const suffix = ` (${suffixNumber})`
     uniqueName = truncateCodePoints(name, MAX_PLACE_NAME_LENGTH - suffix.length).trimEnd() + suffix
   }
   return uniqueName

@@ -56,6 +56,11 @@ describe("a rejected read", () => {
 it.each<[string, InitialValues]>([
   ["a blank value", { memos: " " }],
   ["a value that is not an array", { places: {} }],
+  ["a timestamp that is not a date", { memos: [{ ...HOME_MEMO, createdAt: "Monday" }] }],
+  [
+    "a timestamp after the year 9999",
+    { memos: [{ ...HOME_MEMO, createdAt: "9999-12-31T23:59:59-05:00" }] },
+  ],
   ["a duplicate id", { memos: [HOME_MEMO, HOME_MEMO] }],
   ["a latitude out of range", { places: [{ ...HOME, latitude: 91 }] }],
   ["a schemaVersion that is not a number", { schemaVersion: "one" }],

@@ -1,5 +1,5 @@
 // Android writes a value above 2 MiB (the CursorWindow size) and then rejects every read of it.
-// The margin covers the doneAt timestamps that ticking adds, since a tick is never refused.
+// The margin covers the doneAt timestamps that toggles add, since a toggle is never refused.
 export const MAX_VALUE_BYTES = 1_800_000
 
 function measureBytes(records: object[]): number {

@@ -30,7 +30,7 @@ it("restores every place and memo exactly in an empty app", async () => {
   await fc.assert(property, PROPERTY_OPTIONS)
 })
 
-it("restores the backup of an app that ticks took above the size limit", async () => {
+it("restores the backup of an app that toggles took above the size limit", async () => {
   const memos = createMemosAtSizeLimit().map(memo => ({
     ...memo,
     done: true,

@@ -11,6 +11,7 @@ import { createTimestamp } from "@/lib/records/fields"
 import { growsBeyondSizeLimit } from "@/lib/storage/sizeLimit"
 
 import type { AppStore, Refusal } from "./appState"
+import { selectIsReadOnly } from "./selectors"
 import type { Services } from "./services"
 
 export type BackupSlice = {
@@ -21,10 +22,10 @@ export type BackupSlice = {
 }
 
 /**
- * Ticks may grow the stored value beyond the size limit. An import measures memos without their
- * ticks, so that the backup of a full app can still be restored.
+ * Toggles may grow the stored value beyond the size limit. An import measures every memo as open,
+ * so that the backup of a full app can still be restored.
  */
-function removeTicks(memos: Memo[]): Memo[] {
+function resetDoneState(memos: Memo[]): Memo[] {
   return memos.map(memo => (memo.done ? { ...memo, done: false, doneAt: null } : memo))
 }
 
@@ -44,13 +45,13 @@ export function createBackupSlice(store: AppStore, { fileService }: Services): B
     },
 
     importBackup(backup) {
-      const { places, memos, storageStatus, commitChanges, clearDeletedMemos } = getState()
-      if (storageStatus !== "ready") return "readOnly"
+      const { places, memos, commitChanges, clearDeletedMemos } = getState()
+      if (selectIsReadOnly(getState())) return "readOnly"
 
       const merged = mergeBackup({ places, memos }, backup)
       if (
         growsBeyondSizeLimit(places, merged.places) ||
-        growsBeyondSizeLimit(removeTicks(memos), removeTicks(merged.memos))
+        growsBeyondSizeLimit(resetDoneState(memos), resetDoneState(merged.memos))
       ) {
         return "sizeLimit"
       }

@@ -6,13 +6,14 @@ import { createTimestamp } from "@/lib/records/fields"
 import { growsBeyondSizeLimit } from "@/lib/storage/sizeLimit"
 
 import type { AppStore, Refusal } from "./appState"
+import { selectIsReadOnly } from "./selectors"
 
 export const RECENTLY_DONE_TIMEOUT_MS = 700
 
 export type MemosSlice = {
   /** Memos that undoDelete restores. They are already removed from the storage. */
   deletedMemos: Memo[]
-  /** Memos that were just ticked, and that lists still show among the open memos. */
+  /** Memos that were just marked as done, and that lists still show among the open memos. */
   recentlyDoneMemoIds: string[]
   /** Creates a memo if memoId is undefined. */
   saveMemo: (draft: MemoDraft, memoId?: string) => Refusal | null
@@ -26,7 +27,7 @@ export type MemosSlice = {
 export function createMemosSlice({ getState, setState }: AppStore): MemosSlice {
   let recentlyDoneTimer: ReturnType<typeof setTimeout> | undefined
 
-  /** All ticks share one timer, so that no row moves while the user is ticking several. */
+  /** All memos share one timer, so that no row moves between consecutive toggles. */
   function markRecentlyDone(memoId: string): void {
     setState(state => ({ recentlyDoneMemoIds: [...state.recentlyDoneMemoIds, memoId] }))
     clearTimeout(recentlyDoneTimer)
@@ -41,8 +42,8 @@ export function createMemosSlice({ getState, setState }: AppStore): MemosSlice {
     recentlyDoneMemoIds: [],
 
     saveMemo(draft, memoId) {
-      const { memos, places, deletedMemos, storageStatus, commitChanges } = getState()
-      if (storageStatus !== "ready") return "readOnly"
+      const { memos, places, deletedMemos, commitChanges } = getState()
+      if (selectIsReadOnly(getState())) return "readOnly"
       if (!places.some(place => place.id === draft.placeId)) {
         throw new Error(`memo.placeId=${draft.placeId} does not reference an existing place`)
       }
@@ -51,8 +52,14 @@ export function createMemosSlice({ getState, setState }: AppStore): MemosSlice {
       const nextMemos = memoId
         ? memos.map(memo => (memo.id === memoId ? updateMemo(memo, draft, now) : memo))
         : sortMemosByCreatedAt([createMemo(createUuid(), draft, now), ...memos])
+      const changesOnlyDone = memos.some(
+        memo => memo.id === memoId && memo.text === draft.text && memo.placeId === draft.placeId
+      )
       // deletedMemos count toward the limit, so that undoDelete cannot exceed it.
-      if (growsBeyondSizeLimit(memos.concat(deletedMemos), nextMemos.concat(deletedMemos))) {
+      if (
+        !changesOnlyDone &&
+        growsBeyondSizeLimit(memos.concat(deletedMemos), nextMemos.concat(deletedMemos))
+      ) {
         return "sizeLimit"
       }
       commitChanges({ memos: nextMemos })

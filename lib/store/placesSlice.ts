@@ -8,7 +8,7 @@ import { createTimestamp } from "@/lib/records/fields"
 import { growsBeyondSizeLimit } from "@/lib/storage/sizeLimit"
 
 import type { AppStore, Refusal } from "./appState"
-import { selectMemoGroup } from "./selectors"
+import { selectIsReadOnly, selectMemoGroup } from "./selectors"
 import type { Services } from "./services"
 
 export type PlacesSlice = {
@@ -26,8 +26,8 @@ export function createPlacesSlice(store: AppStore, { geocoder }: Services): Plac
 
   return {
     savePlace(draft, placeId) {
-      const { places, storageStatus, commitChanges } = getState()
-      if (storageStatus !== "ready") return { refusal: "readOnly" }
+      const { places, commitChanges } = getState()
+      if (selectIsReadOnly(getState())) return { refusal: "readOnly" }
 
       const id = placeId ?? createUuid()
       const now = createTimestamp()

@@ -1,10 +1,10 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from "vitest"
 
+import { FIX_TIMEOUT_MS } from "@/lib/location/fetchFix"
 import type { Fix } from "@/lib/location/fix"
 import { createTestTimestamp, HOME, OFFICE } from "@/test/records"
 import { createTestStore, type TestOptions } from "@/test/testServices"
 
-import { FIX_TIMEOUT_MS } from "./positionSlice"
 import { selectCurrentPlace, selectPreselectedPlaceId } from "./selectors"
 
 async function createPositionStore(options: TestOptions = {}) {
@@ -86,10 +86,37 @@ describe("a single fix", () => {
     await vi.advanceTimersByTimeAsync(0)
 
     resolveFix({ ...HOME, fixedAt: createTestTimestamp(6) })
-    await request
 
+    expect(await request).toMatchObject({ latitude: OFFICE.latitude })
     expect(store.getPlaceName()).toBe("Office")
   })
+})
+
+it("repeats a request that returns a fix cached before the return to the foreground", async () => {
+  const { getState, locationSource } = await createPositionStore({ position: OFFICE })
+  vi.spyOn(locationSource, "getFix").mockResolvedValueOnce({
+    ...HOME,
+    fixedAt: createTestTimestamp(0),
+  })
+  getState().setForeground(false)
+
+  getState().setForeground(true)
+  await vi.advanceTimersByTimeAsync(0)
+
+  expect(selectPreselectedPlaceId(getState())).toBe(OFFICE.id)
+})
+
+it("takes a fix when liveUpdates is turned on", async () => {
+  const { getState, locationSource, getPlaceName } = await createPositionStore({
+    settings: { liveUpdates: false },
+  })
+  await getState().requestFix("never")
+  locationSource.setPosition(OFFICE)
+
+  getState().updateSettings({ liveUpdates: true })
+  await vi.advanceTimersByTimeAsync(0)
+
+  expect(getPlaceName()).toBe("Office")
 })
 
 describe("the permission prompt", () => {
@@ -102,7 +129,7 @@ describe("the permission prompt", () => {
   it("does not appear while there are no places", async () => {
     const { getState, requestAccess } = await createUndeterminedStore({ places: [] })
 
-    await getState().updatePosition("oncePerLaunch")
+    await getState().requestFixIfPlacesExist("oncePerLaunch")
 
     expect(requestAccess).not.toHaveBeenCalled()
   })
@@ -111,8 +138,8 @@ describe("the permission prompt", () => {
     const { getState, locationSource, requestAccess } = await createUndeterminedStore()
     requestAccess.mockImplementation(locationSource.getAccess)
 
-    await getState().updatePosition("oncePerLaunch")
-    await getState().updatePosition("oncePerLaunch")
+    await getState().requestFixIfPlacesExist("oncePerLaunch")
+    await getState().requestFixIfPlacesExist("oncePerLaunch")
 
     expect(requestAccess).toHaveBeenCalledOnce()
   })
@@ -178,6 +205,14 @@ describe("the watch", () => {
     }
   )
 
+  it("does not replace a fix with an older cached one", async () => {
+    const { onFix, getPlaceName } = await createWatchingStore()
+
+    onFix({ ...OFFICE, fixedAt: createTestTimestamp(0) })
+
+    expect(getPlaceName()).toBe("Home")
+  })
+
   it("stops in the background", async () => {
     const { getState, locationSource } = await createWatchingStore()
 
@@ -191,7 +226,7 @@ describe("the watch", () => {
     vi.spyOn(locationSource, "watch").mockRejectedValueOnce(new Error("Watch failed to start"))
     await getState().requestFix("never")
 
-    await getState().refreshPosition()
+    await getState().requestFixByUser()
     locationSource.setPosition(OFFICE)
 
     expect(getPlaceName()).toBe("Office")

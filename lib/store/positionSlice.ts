@@ -1,7 +1,7 @@
-import pTimeout from "p-timeout"
-
 import { createAccessResolver, type PromptPolicy } from "@/lib/location/accessResolver"
-import type { Fix } from "@/lib/location/fix"
+import { fetchFix } from "@/lib/location/fetchFix"
+import { type Fix, isFixOlderThan } from "@/lib/location/fix"
+import type { LocationAccess } from "@/lib/location/locationSource"
 import {
   chooseNewestFix,
   INITIAL_POSITION_STATE,
@@ -14,15 +14,13 @@ import type { AppStore } from "./appState"
 import { selectHasPlaces, selectIsPositionCurrent, selectShouldWatch } from "./selectors"
 import type { Services } from "./services"
 
-export const FIX_TIMEOUT_MS = 15_000
-
 export type PositionSlice = {
   position: PositionState
   isInForeground: boolean
   /** Takes one fix and restarts a failed watch. Resolves to null on failure; position says why. */
   requestFix: (promptPolicy: PromptPolicy) => Promise<Fix | null>
   /** Like requestFix, but without places it needs no fix and only reads the permission. */
-  updatePosition: (promptPolicy: PromptPolicy) => Promise<void>
+  requestFixIfPlacesExist: (promptPolicy: PromptPolicy) => Promise<void>
   setForeground: (isInForeground: boolean) => void
   openSystemSettings: () => Promise<void>
 }
@@ -43,10 +41,15 @@ export function createPositionSlice(store: AppStore, { locationSource }: Service
     else setPosition({ status: "unavailable", staleSince: null })
   }
 
+  function applyDenial(access: LocationAccess): void {
+    invalidatePendingFix()
+    setPosition({ access, status: "denied", lastFix: null, staleSince: null })
+  }
+
   function handleWatchFix(fix: Fix): void {
-    const { staleSince } = getState().position
-    // A restarted watch can begin with a cached fix from before the app entered the background.
-    if (staleSince === null || fix.fixedAt >= staleSince) applyFix(fix)
+    const { staleSince, lastFix } = getState().position
+    // A watch can begin with a cached fix.
+    if (!isFixOlderThan(fix, staleSince ?? lastFix?.fixedAt)) applyFix(fix)
   }
 
   function handleWatchError(): void {
@@ -66,15 +69,13 @@ export function createPositionSlice(store: AppStore, { locationSource }: Service
     activeRequestId++
   }
 
-  async function takeFix(): Promise<Fix | null> {
+  async function runFixRequest(): Promise<Fix | null> {
     const requestId = activeRequestId
     const previousFix = getState().position.lastFix
     if (!previousFix) setPosition({ status: "locating" })
 
-    const singleFix = await pTimeout(locationSource.getFix(), {
-      milliseconds: FIX_TIMEOUT_MS,
-    }).catch(() => null)
-    if (requestId !== activeRequestId) return singleFix
+    const singleFix = await fetchFix(locationSource, getState().position.staleSince)
+    if (requestId !== activeRequestId) return getState().isInForeground ? requestFix("never") : null
 
     pendingFix = null
     const { lastFix } = getState().position
@@ -86,8 +87,7 @@ export function createPositionSlice(store: AppStore, { locationSource }: Service
   async function requestFix(promptPolicy: PromptPolicy): Promise<Fix | null> {
     const access = await resolveAccess(promptPolicy).catch(() => null)
     if (access && access.permission !== "granted") {
-      invalidatePendingFix()
-      setPosition({ access, status: "denied", lastFix: null, staleSince: null })
+      applyDenial(access)
       return null
     }
     setPosition({ access })
@@ -96,18 +96,18 @@ export function createPositionSlice(store: AppStore, { locationSource }: Service
       applyFix(null)
       return null
     }
-    pendingFix ??= takeFix()
+    pendingFix ??= runFixRequest()
     syncWatcher()
     return pendingFix
   }
 
-  async function updatePosition(promptPolicy: PromptPolicy): Promise<void> {
+  async function requestFixIfPlacesExist(promptPolicy: PromptPolicy): Promise<void> {
     if (selectHasPlaces(getState())) {
       await requestFix(promptPolicy)
       return
     }
     const access = await resolveAccess("never").catch(() => null)
-    if (access?.permission === "denied") setPosition({ access, status: "denied", lastFix: null })
+    if (access?.permission === "denied") applyDenial(access)
     else if (getState().position.status === "denied") setPosition({ access, status: "idle" })
     else setPosition({ access })
   }
@@ -115,10 +115,15 @@ export function createPositionSlice(store: AppStore, { locationSource }: Service
   store.subscribe((state, previousState) => {
     if (selectShouldWatch(state) !== selectShouldWatch(previousState)) syncWatcher()
 
+    if (previousState.storageStatus === "loading") return
+
+    // A watch is silent until the user moves, so it cannot provide the first fix.
+    if (state.settings.liveUpdates && !previousState.settings.liveUpdates)
+      void requestFixIfPlacesExist("never")
+
     // An import can add the first places while there is no current fix.
     const hasGainedPlaces = selectHasPlaces(state) && !selectHasPlaces(previousState)
-    const isInitialLoad = previousState.storageStatus === "loading"
-    if (hasGainedPlaces && !isInitialLoad && !selectIsPositionCurrent(state)) {
+    if (hasGainedPlaces && !selectIsPositionCurrent(state)) {
       void requestFix("oncePerLaunch")
     }
   })
@@ -127,18 +132,15 @@ export function createPositionSlice(store: AppStore, { locationSource }: Service
     position: INITIAL_POSITION_STATE,
     isInForeground: true,
     requestFix,
-    updatePosition,
+    requestFixIfPlacesExist,
 
     setForeground(isInForeground) {
       if (isInForeground === getState().isInForeground) return
+      invalidatePendingFix()
+      setPosition({ staleSince: createTimestamp() })
       setState({ isInForeground })
-      if (isInForeground) {
-        // Android's permission dialog itself causes this event, so a prompt here would loop.
-        void updatePosition("never")
-      } else {
-        invalidatePendingFix()
-        setPosition({ staleSince: createTimestamp() })
-      }
+      // Android's permission dialog itself causes this event, so a prompt here would loop.
+      if (isInForeground) void requestFixIfPlacesExist("never")
     },
 
     openSystemSettings: locationSource.openSystemSettings,

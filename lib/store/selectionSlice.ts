@@ -12,7 +12,7 @@ export type SelectionSlice = {
   selection: Selection | null
   setSelectedPlace: (placeId: string) => void
   /** A refresh that the user asked for. It also ends the selection. */
-  refreshPosition: () => Promise<void>
+  requestFixByUser: () => Promise<void>
 }
 
 function isSelectionValid({ placeId, origin }: Selection, state: AppState): boolean {
@@ -38,7 +38,7 @@ export function createSelectionSlice({ getState, setState, subscribe }: AppStore
       if (origin) setState({ selection: { placeId, origin } })
     },
 
-    async refreshPosition() {
+    async requestFixByUser() {
       setState({ selection: null })
       await getState().requestFix("always")
     },

@@ -20,7 +20,7 @@ export type NearbyStatus =
 
 type PositionProblem = "serviceDisabled" | "denied" | "unavailable"
 
-const NO_PLACES: PlaceWithDistance[] = []
+const EMPTY_PLACE_LIST: PlaceWithDistance[] = []
 
 const selectPlaces = (state: AppState): Place[] => state.places
 const selectMemos = (state: AppState): Memo[] => state.memos
@@ -29,7 +29,7 @@ const selectMaxRangeM = (state: AppState): number => state.settings.maxRangeM
 const selectIsPositionKnown = (state: AppState): boolean => state.position.status === "ok"
 
 const selectPlacesByDistance = createSelector([selectPlaces, selectLastFix], (places, lastFix) =>
-  lastFix ? sortPlacesByDistance(places, lastFix) : NO_PLACES
+  lastFix ? sortPlacesByDistance(places, lastFix) : EMPTY_PLACE_LIST
 )
 
 const selectPlacesByName = createSelector([selectPlaces], sortPlacesByName)
@@ -43,6 +43,10 @@ export const selectMemoGroups = createSelector([selectMemos, selectPlaces], grou
 
 export function selectMemoGroup(state: AppState, placeId: string): MemoGroup {
   return getMemoGroup(selectMemoGroups(state), placeId)
+}
+
+export function selectIsReadOnly(state: AppState): boolean {
+  return state.storageStatus !== "ready"
 }
 
 export function selectHasPlaces(state: AppState): boolean {
@@ -87,7 +91,7 @@ export function selectClosestPlace(state: AppState): PlaceWithDistance | null {
 }
 
 export function selectPlacesInRange(state: AppState): PlaceWithDistance[] {
-  return selectIsPositionKnown(state) ? selectPlacesNearLastFix(state) : NO_PLACES
+  return selectIsPositionKnown(state) ? selectPlacesNearLastFix(state) : EMPTY_PLACE_LIST
 }
 
 export function selectCurrentPlace(state: AppState): PlaceWithDistance | null {

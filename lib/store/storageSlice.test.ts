@@ -166,7 +166,7 @@ describe("size limit", () => {
     expect(restartedStore.getState().memos.length).toBe(getState().memos.length)
   })
 
-  it("allows a tick at the limit", async () => {
+  it("allows a toggle at the limit", async () => {
     const { getState } = await createTestStore(FULL_DATA)
 
     getState().toggleMemoDone(lastMemoId)
@@ -174,11 +174,19 @@ describe("size limit", () => {
     expect(getState().memos.at(-1)?.done).toBe(true)
   })
 
-  it("allows an edit that does not grow a value which ticks took above the limit", async () => {
+  it("allows an edit that only marks a memo as done", async () => {
+    const { getState } = await createTestStore(FULL_DATA)
+
+    expect(getState().saveMemo({ ...LONG_DRAFT, done: true }, lastMemoId)).toBeNull()
+  })
+
+  it("allows an edit that does not grow a value which toggles took above the limit", async () => {
     const { getState } = await createTestStore(FULL_DATA)
     getState().toggleMemoDone(lastMemoId)
 
-    expect(getState().saveMemo({ ...LONG_DRAFT, done: true }, lastMemoId)).toBeNull()
+    expect(
+      getState().saveMemo({ ...LONG_DRAFT, text: "売".repeat(1_000), done: true }, lastMemoId)
+    ).toBeNull()
   })
 
   it("reserves the space of memos that can still be restored", async () => {

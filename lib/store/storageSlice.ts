@@ -5,6 +5,7 @@ import { createSaveQueue } from "@/lib/storage/saveQueue"
 import { EMPTY_DATA, STORAGE_KEYS, type StoredData } from "@/lib/storage/storageFormat"
 
 import type { AppStore } from "./appState"
+import { selectIsReadOnly } from "./selectors"
 import type { Services } from "./services"
 
 export type StorageSlice = StoredData & {
@@ -14,7 +15,7 @@ export type StorageSlice = StoredData & {
   /** A new object per occurrence, so that a repeated error is shown again. */
   storageError: { code: "saveFailed" | "readOnly" } | null
   loadStoredData: () => Promise<void>
-  /** The only way to change stored data. Returns false, and changes nothing, unless "ready". */
+  /** Applies and saves changes. Returns false, and changes nothing, unless the status is "ready". */
   commitChanges: (changes: Partial<StoredData>) => boolean
   updateSettings: (changes: Partial<Settings>) => void
   retrySave: () => Promise<void>
@@ -59,7 +60,7 @@ export function createStorageSlice(store: AppStore, services: Services): Storage
     },
 
     commitChanges(changes) {
-      if (getState().storageStatus !== "ready") {
+      if (selectIsReadOnly(getState())) {
         setState({ storageError: { code: "readOnly" } })
         return false
       }

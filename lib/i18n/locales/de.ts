@@ -119,7 +119,6 @@ export const de: Catalog = {
     deniedMessage:
       "Ein Ort wird dort gespeichert, wo du stehst. Dafür braucht Hereabouts deinen Standort.",
     editTitle: "Ort bearbeiten",
-    justNow: "gerade eben",
     movesBy: "verschiebt den Ort um {{distance}}",
     name: "Name",
     newTitle: "Neuer Ort",
@@ -164,7 +163,6 @@ export const de: Catalog = {
     liveUpdatesDetail: "Folgt dir, solange die App offen ist",
     locationSection: "Standort",
     manual: "Manuell",
-    metres: "Meter",
     preselect: "Ort vorauswählen",
     privacy:
       "Deine Memos bleiben auf diesem Handy. Um einen Namen für einen neuen Ort vorzuschlagen, wird dieser eine Standort an den Geocoding-Dienst deines Handys gesendet.",

@@ -113,7 +113,6 @@ export const en = {
     delete: "Delete place",
     deniedMessage: "A place is saved where you’re standing, so Hereabouts needs your location.",
     editTitle: "Edit place",
-    justNow: "just now",
     movesBy: "moves the place by {{distance}}",
     name: "Name",
     newTitle: "New place",
@@ -158,7 +157,6 @@ export const en = {
     liveUpdatesDetail: "Follow me while the app is open",
     locationSection: "Location",
     manual: "Manual",
-    metres: "metres",
     preselect: "Preselect place",
     privacy:
       "Your memos stay on this phone. To suggest a name for a new place, that one position is sent to your phone’s own geocoding service.",

@@ -115,7 +115,6 @@ export const es: Catalog = {
     delete: "Eliminar lugar",
     deniedMessage: "Un lugar se guarda donde estás, así que Hereabouts necesita tu ubicación.",
     editTitle: "Editar lugar",
-    justNow: "ahora mismo",
     movesBy: "mueve el lugar {{distance}}",
     name: "Nombre",
     newTitle: "Nuevo lugar",
@@ -160,7 +159,6 @@ export const es: Catalog = {
     liveUpdatesDetail: "Te sigue mientras la app está abierta",
     locationSection: "Ubicación",
     manual: "Manual",
-    metres: "metros",
     preselect: "Preseleccionar lugar",
     privacy:
       "Tus notas se quedan en este teléfono. Para sugerir el nombre de un lugar nuevo, solo esa ubicación se envía al servicio de geocodificación del propio teléfono.",

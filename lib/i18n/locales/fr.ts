@@ -118,7 +118,6 @@ export const fr: Catalog = {
     deniedMessage:
       "Un lieu est enregistré là où vous êtes. Hereabouts a donc besoin de votre position.",
     editTitle: "Modifier le lieu",
-    justNow: "à l’instant",
     movesBy: "déplace le lieu de {{distance}}",
     name: "Nom",
     newTitle: "Nouveau lieu",
@@ -163,7 +162,6 @@ export const fr: Catalog = {
     liveUpdatesDetail: "Vous suit tant que l’app est ouverte",
     locationSection: "Position",
     manual: "Manuelle",
-    metres: "mètres",
     preselect: "Présélection du lieu",
     privacy:
       "Vos mémos restent sur ce téléphone. Pour suggérer le nom d’un nouveau lieu, cette seule position est envoyée au service de géocodage de votre téléphone.",
