@@ -27,7 +27,7 @@ module.exports = defineConfig([
     rules: { "import-sort/imports": "error" },
   },
   {
-    files: ["**/*.config.js"],
+    files: ["**/*.js"],
     languageOptions: { globals: { __dirname: "readonly" } },
   },
   {

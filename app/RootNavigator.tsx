@@ -28,8 +28,8 @@ function TabNavigator(): ReactNode {
       tabBar={props => <TabBar {...props} />}
     >
       <Tabs.Screen name="Nearby" component={NearbyScreen} />
-      <Tabs.Screen name="Memos" component={MemosScreen} />
-      <Tabs.Screen name="Places" component={PlacesScreen} />
+      <Tabs.Screen name="Memos" getComponent={() => MemosScreen} />
+      <Tabs.Screen name="Places" getComponent={() => PlacesScreen} />
     </Tabs.Navigator>
   )
 }
@@ -43,11 +43,11 @@ export function RootNavigator(): ReactNode {
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Language" component={LanguageScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="Language" getComponent={() => LanguageScreen} />
         <Stack.Group screenOptions={{ presentation: "modal" }}>
-          <Stack.Screen name="MemoEditor" component={MemoEditorScreen} />
-          <Stack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
+          <Stack.Screen name="MemoEditor" getComponent={() => MemoEditorScreen} />
+          <Stack.Screen name="PlaceEditor" getComponent={() => PlaceEditorScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

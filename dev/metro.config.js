@@ -1,13 +1,3 @@
-const path = require("node:path")
+const createMetroConfig = require("../scripts/createMetroConfig")
 
-const { getDefaultConfig } = require("expo/metro-config")
-const { withUniwindConfig } = require("uniwind/metro")
-
-const config = getDefaultConfig(__dirname)
-config.watchFolders = [path.dirname(__dirname)]
-
-// Uniwind resolves both paths from the working directory, which npm sets to the repository root.
-module.exports = withUniwindConfig(config, {
-  cssEntryFile: "./global.css",
-  dtsFile: "./uniwind-env.d.ts",
-})
+module.exports = createMetroConfig(__dirname)
