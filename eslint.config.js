@@ -54,6 +54,10 @@ module.exports = defineConfig([
         {
           paths: [
             {
+              name: "zod",
+              message: "The package root bundles every locale of zod. Import from zod/v3.",
+            },
+            {
               name: "lucide-react-native",
               allowTypeImports: true,
               message:

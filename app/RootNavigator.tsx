@@ -17,6 +17,7 @@ import { useColors } from "@/lib/theme/colors"
 
 import { TabBar } from "./TabBar"
 
+// getComponent defers the evaluation of a screen's modules until the screen first opens.
 const Stack = createNativeStackNavigator<RootStackParamList>()
 const Tabs = createBottomTabNavigator<TabParamList>()
 

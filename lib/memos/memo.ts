@@ -1,17 +1,16 @@
-import * as z from "zod"
+import * as z from "zod/v3"
 
-import { idSchema, timestampSchema } from "@/lib/records/fields"
+import { createTextSchema, idSchema, timestampSchema } from "@/lib/records/fields"
 
 export const MAX_MEMO_TEXT_LENGTH = 1_000
 
-/** Error messages are catalog keys. zod measures the length in code points. */
+/** Error messages are catalog keys. */
 export const memoDraftSchema = z.object({
   placeId: z.string().min(1, "validation.placeRequired"),
-  text: z
-    .string()
-    .trim()
-    .min(1, "validation.textRequired")
-    .max(MAX_MEMO_TEXT_LENGTH, "validation.textTooLong"),
+  text: createTextSchema(MAX_MEMO_TEXT_LENGTH, {
+    empty: "validation.textRequired",
+    tooLong: "validation.textTooLong",
+  }),
   done: z.boolean(),
 })
 

@@ -1,6 +1,6 @@
-import * as z from "zod"
+import * as z from "zod/v3"
 
-import { idSchema, timestampSchema } from "@/lib/records/fields"
+import { createTextSchema, idSchema, timestampSchema } from "@/lib/records/fields"
 
 export const MAX_PLACE_NAME_LENGTH = 60
 
@@ -8,12 +8,10 @@ export const PLACE_COLORS = ["teal", "blue", "violet", "pink", "orange", "green"
 
 export type PlaceColor = (typeof PLACE_COLORS)[number]
 
-/** Error messages are catalog keys. zod measures the length in code points. */
-export const placeNameSchema = z
-  .string()
-  .trim()
-  .min(1, "validation.nameRequired")
-  .max(MAX_PLACE_NAME_LENGTH, "validation.nameTooLong")
+export const placeNameSchema = createTextSchema(MAX_PLACE_NAME_LENGTH, {
+  empty: "validation.nameRequired",
+  tooLong: "validation.nameTooLong",
+})
 
 export const placeSchema = z.object({
   id: idSchema,

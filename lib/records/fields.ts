@@ -1,17 +1,36 @@
-import * as z from "zod"
+import * as z from "zod/v3"
 
-const CANONICAL_TIMESTAMP_LENGTH = "2000-01-01T00:00:00.000Z".length
+import { countCodePoints } from "./text"
 
 export const idSchema = z.string().min(1)
 
+// The form that toISOString returns. datetime() would compile this pattern again for every value.
+const canonicalTimestampSchema = z.string().regex(z.datetimeRegex({ precision: 3 }))
+
 /** Parses an ISO 8601 timestamp into UTC with milliseconds, so that timestamps sort as strings. */
-export const timestampSchema = z.iso
-  .datetime({ offset: true, abort: true })
-  .overwrite(timestamp =>
-    timestamp.length === CANONICAL_TIMESTAMP_LENGTH ? timestamp : new Date(timestamp).toISOString()
-  )
-  // An offset can move the year outside 0000 to 9999, which this schema could not parse again.
-  .length(CANONICAL_TIMESTAMP_LENGTH)
+export const timestampSchema = canonicalTimestampSchema.or(
+  z
+    .string()
+    .datetime({ offset: true })
+    .transform(timestamp => new Date(timestamp).toISOString())
+    .pipe(canonicalTimestampSchema)
+)
+
+/** Trims text and limits it to maxLength code points. The messages are catalog keys. */
+export function createTextSchema(
+  maxLength: number,
+  messages: { empty: string; tooLong: string }
+): z.ZodEffects<z.ZodString> {
+  // text.length is an upper bound, which spares most texts the count.
+  return z
+    .string()
+    .trim()
+    .min(1, messages.empty)
+    .refine(
+      text => text.length <= maxLength || countCodePoints(text) <= maxLength,
+      messages.tooLong
+    )
+}
 
 export function createTimestamp(): string {
   return new Date().toISOString()

@@ -1,13 +1,15 @@
-import type * as z from "zod"
+import type * as z from "zod/v3"
 
 export type RecordError = { index: number; field: string }
+
+export type RecordSchema<T> = z.ZodType<T, z.ZodTypeDef, unknown>
 
 type ParsedRecords<T> = { records: T[]; firstError: RecordError | null }
 
 /** Returns the values that match schema and have a unique id, and the first error among the rest. */
 export function parseRecords<T extends { id: string }>(
   values: unknown[],
-  schema: z.ZodType<T>
+  schema: RecordSchema<T>
 ): ParsedRecords<T> {
   const recordsById = new Map<string, T>()
   let firstError: RecordError | null = null

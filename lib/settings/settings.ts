@@ -1,4 +1,4 @@
-import * as z from "zod"
+import * as z from "zod/v3"
 
 export const RANGE_STEPS_M = [
   50, 100, 150, 200, 300, 400, 500, 750, 1000, 1500, 2000, 3000, 4000, 5000,
@@ -13,9 +13,9 @@ export type Language = (typeof LANGUAGES)[number]
 /** Each missing or invalid field takes its default. */
 const settingsSchema = z.object({
   liveUpdates: z.boolean().catch(true),
-  maxRangeM: z.int().min(MIN_RANGE_M).max(MAX_RANGE_M).catch(500),
+  maxRangeM: z.number().int().min(MIN_RANGE_M).max(MAX_RANGE_M).catch(500),
   preselect: z.enum(["auto", "manual"]).catch("auto"),
-  lineCount: z.literal([2, 3]).catch(2),
+  lineCount: z.union([z.literal(2), z.literal(3)]).catch(2),
   theme: z.enum(["system", "light", "dark"]).catch("system"),
   language: z.enum(["system", ...LANGUAGES]).catch("system"),
 })

@@ -1,10 +1,8 @@
-import * as z from "zod"
-
 import { memoSchema } from "@/lib/memos/memo"
 import { sortMemosByCreatedAt } from "@/lib/memos/memoOrder"
 import { placeSchema } from "@/lib/places/place"
 import { parseJson } from "@/lib/records/parseJson"
-import { parseRecords } from "@/lib/records/parseRecords"
+import { parseRecords, type RecordSchema } from "@/lib/records/parseRecords"
 import { parseSettings } from "@/lib/settings/settings"
 
 import {
@@ -44,7 +42,7 @@ async function readRawValues(
 
 function parseCollection<T extends { id: string }>(
   json: string,
-  schema: z.ZodType<T>
+  schema: RecordSchema<T>
 ): { records: T[]; isValid: boolean } {
   const values = parseJson(json)
   if (!Array.isArray(values)) return { records: [], isValid: false }
