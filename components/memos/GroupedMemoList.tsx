@@ -3,9 +3,7 @@ import SearchX from "lucide-react-native/icons/search-x"
 import type { ReactElement, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import { Card } from "@/components/ui/Card"
 import { List } from "@/components/ui/List"
-import { Separator } from "@/components/ui/Separator"
 import { StateMessage } from "@/components/ui/StateMessage"
 import {
   createGroupedListItems,
@@ -15,8 +13,8 @@ import {
 import { selectListedPlaces, selectMemoGroups } from "@/lib/store/selectors"
 import { useAppStoreWhileFocused } from "@/lib/store/useAppStore"
 
+import { GroupedMemoRow } from "./GroupedMemoRow"
 import { MemoGroupHeader } from "./MemoGroupHeader"
-import { SwipeableMemoRow } from "./SwipeableMemoRow"
 
 type Props = { filter: MemoFilter; query: string }
 
@@ -24,13 +22,7 @@ function renderItem({ item }: { item: GroupedListItem }): ReactElement {
   if (item.type === "groupHeader") {
     return <MemoGroupHeader place={item.place} distanceM={item.distanceM} />
   }
-  const { memo, color, isFirst, isLast } = item
-  return (
-    <Card hasRoundedTop={false} hasRoundedBottom={isLast} className={isLast ? "mb-3" : ""}>
-      {!isFirst && <Separator inset="icon" />}
-      <SwipeableMemoRow memo={memo} color={color} />
-    </Card>
-  )
+  return <GroupedMemoRow item={item} />
 }
 
 export function GroupedMemoList({ filter, query }: Props): ReactNode {

@@ -10,9 +10,9 @@ import { useRootNavigation } from "@/lib/navigation/useRootNavigation"
 import type { PlaceColor } from "@/lib/places/place"
 import { useAppStore } from "@/lib/store/useAppStore"
 
-export type MemoRowProps = { memo: Memo; color: PlaceColor | null; isSwiping?: boolean }
+type Props = { memo: Memo; color: PlaceColor | null; isSwiping?: boolean }
 
-export function MemoRow({ memo, color, isSwiping = false }: MemoRowProps): ReactNode {
+export function MemoRow({ memo, color, isSwiping = false }: Props): ReactNode {
   const navigation = useRootNavigation()
   const lineCount = useAppStore(state => state.settings.lineCount)
   const isRecentlyDone = useAppStore(state => state.recentlyDoneMemoIds.includes(memo.id))

@@ -9,7 +9,7 @@ import { Card } from "@/components/ui/Card"
 import { List } from "@/components/ui/List"
 import { Separator } from "@/components/ui/Separator"
 import { StateMessage } from "@/components/ui/StateMessage"
-import { createPlaceListItems, type PlaceListItem } from "@/lib/memos/memoListItems"
+import { createPlaceListItems, type MemoItem, type PlaceListItem } from "@/lib/memos/memoListItems"
 import { useRootNavigation } from "@/lib/navigation/useRootNavigation"
 import type { Place } from "@/lib/places/place"
 import { selectMemoGroup } from "@/lib/store/selectors"
@@ -31,6 +31,16 @@ function NothingOpenMessage({ place, hasMemos }: { place: Place; hasMemos: boole
       title={t(hasMemos ? "nearby.allDone" : "nearby.noMemos")}
       message={t(hasMemos ? "nearby.allDoneMessage" : "nearby.addMemoHere")}
     />
+  )
+}
+
+function PlaceMemoRow({ item }: { item: MemoItem }): ReactNode {
+  const { memo, color, isFirst, isLast } = item
+  return (
+    <Card hasRoundedTop={isFirst} hasRoundedBottom={isLast}>
+      {!isFirst && <Separator inset="icon" />}
+      <MemoRow memo={memo} color={color} />
+    </Card>
   )
 }
 
@@ -60,12 +70,7 @@ export function PlaceMemoList({ place, children }: Props): ReactNode {
         />
       )
     }
-    return (
-      <Card hasRoundedTop={item.isFirst} hasRoundedBottom={item.isLast}>
-        {!item.isFirst && <Separator inset="icon" />}
-        <MemoRow memo={item.memo} color={item.color} />
-      </Card>
-    )
+    return <PlaceMemoRow item={item} />
   }
 
   return (

@@ -9,7 +9,7 @@ import { searchMemos } from "./search"
 export type MemoFilter = "open" | "all"
 
 /** color is null if the memo's place does not exist. */
-type MemoItem = {
+export type MemoItem = {
   type: "memo"
   key: string
   memo: Memo
