@@ -25,24 +25,34 @@ const fakes = {
   storage: createFaultyStorage(AsyncStorage),
 }
 
+const devControls = createDevControls(fakes)
+globalThis.devControls = devControls
+
+const sharedServices = {
+  ...fakes,
+  locationSource: {
+    ...fakes.locationSource,
+    // The fake opens no other app, so no foreground event would show the granted permission.
+    openSystemSettings: () =>
+      fakes.locationSource.openSystemSettings().then(devControls.restartApp),
+  },
+}
+
 // In a browser Alert.alert does nothing, there is no share sheet, and a screen reader is always reported.
 const services: Services =
   Platform.OS === "web"
     ? {
-        ...fakes,
+        ...sharedServices,
         showConfirmation: showBrowserConfirmation,
         fileService: browserFileService,
         isScreenReaderEnabled: async () => false,
       }
     : {
-        ...fakes,
+        ...sharedServices,
         showConfirmation: showNativeConfirmation,
         fileService: expoFileService,
         isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
       }
-
-const devControls = createDevControls(fakes)
-globalThis.devControls = devControls
 
 function DevRoot(): ReactNode {
   const launchCount = useDevState(state => state.launchCount)

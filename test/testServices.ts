@@ -5,8 +5,10 @@ import { createFakeLocationSource, type FakeLocationSource } from "@/dev/fakeLoc
 import type { ShowConfirmation } from "@/lib/confirmation/confirmation"
 import type { FileService, PickedFile } from "@/lib/files/fileService"
 import { createAppStore } from "@/lib/store/createAppStore"
+import { selectCurrentPlace } from "@/lib/store/selectors"
 import type { Services } from "@/lib/store/services"
 
+import { HOME, OFFICE } from "./records"
 import { createTestStorage, type InitialValues } from "./testStorage"
 
 export type TestOptions = InitialValues & {
@@ -62,4 +64,10 @@ export function createPickedFile(content: string | Uint8Array): PickedFile {
 /** Saves use only promises, so all that can finish have finished by the next macrotask. */
 export function waitForSaves() {
   return new Promise(resolve => setImmediate(resolve))
+}
+
+/** A store with HOME and OFFICE, and a getter for the name of its current place. */
+export async function createPositionStore(options: TestOptions = {}) {
+  const store = await createTestStore({ places: [HOME, OFFICE], ...options })
+  return { ...store, getPlaceName: () => selectCurrentPlace(store.getState())?.place.name }
 }
