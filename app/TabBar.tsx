@@ -20,11 +20,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const openCount = useAppStore(selectNearbyOpenCount)
   const memoCount = useAppStore(appState => appState.memos.length)
 
+  function openTab(name: keyof TabParamList): void {
+    // On this event the active tab's list scrolls to its top.
+    const target = state.routes.find(route => route.name === name)?.key
+    navigation.emit({ type: "tabPress", target, canPreventDefault: true })
+    navigation.navigate(name)
+  }
+
   function getTabProps(name: keyof TabParamList): TabProps {
     return {
       label: t(`tabs.${name}`),
       isSelected: state.routes[state.index]?.name === name,
-      onPress: () => navigation.navigate(name),
+      onPress: () => openTab(name),
     }
   }
 

@@ -31,6 +31,26 @@ test("scrolls the last row clear of the add button", async ({ page }) => {
   }).toPass()
 })
 
+test("scrolls the list to its top on a press of the active tab", async ({ page }) => {
+  await openPreview(page, { places: [HOME], memos: createTestMemos(30, HOME) })
+  await getButton(page, "Memo 1").hover()
+  await page.mouse.wheel(0, 2_000)
+  await expect(getButton(page, "Memo 30")).toBeInViewport()
+
+  await getTab(page, "Nearby").click()
+
+  await expect(getButton(page, "Memo 1")).toBeInViewport()
+})
+
+test("keeps the rows of a covered list bounded", async ({ page }) => {
+  await openPreview(page, { places: [HOME], memos: createTestMemos(5_000, HOME) })
+  await getButton(page, "Memo 1").click()
+
+  await page.getByRole("textbox").fill("Edited")
+
+  expect(await page.locator("[role=checkbox]").count()).toBeLessThan(60)
+})
+
 test("applies the dark theme setting over a light system theme", async ({ page }) => {
   await openPreview(page, { settings: { theme: "dark" } })
 

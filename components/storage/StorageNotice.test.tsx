@@ -23,6 +23,7 @@ describe("a rejected read", () => {
     await addMemo("Buy milk")
 
     expect(screen.getByText("Changes are paused to protect your data.")).toBeOnTheScreen()
+    expect(screen.getByLabelText("Memo")).toHaveDisplayValue("Buy milk")
     expect(await storage.getStoredValue("memos")).toBe(JSON.stringify([HOME_MEMO]))
   })
 

@@ -1,3 +1,4 @@
+import { useScrollToTop } from "@react-navigation/native"
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list"
 import { type ReactNode, useEffect, useRef } from "react"
 
@@ -15,6 +16,7 @@ type Props<T> = FlashListProps<T> & {
 
 export function List<T>({ scrollResetKey, ...props }: Props<T>): ReactNode {
   const listRef = useRef<FlashListRef<T>>(null)
+  useScrollToTop(listRef)
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true })
   }, [scrollResetKey])

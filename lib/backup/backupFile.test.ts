@@ -32,6 +32,7 @@ it.each([
   ["other JSON", '{"name":"package"}', { code: "notBackup" }],
   ["Latin-1 text", Buffer.from('{"name":"Café"}', "latin1"), { code: "notUtf8" }],
   ["a cut-off file", CLEAN_JSON.slice(0, -10), { code: "incomplete" }],
+  ["a backup below a line of other text", `// Backup\n${CLEAN_JSON}`, { code: "incomplete" }],
   ["a newer version of another shape", '{"schemaVersion":2}', { code: "newerVersion" }],
   [
     "an invalid place",

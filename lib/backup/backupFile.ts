@@ -40,7 +40,8 @@ function decodeText(bytes: Uint8Array): string | null {
 
 function parseBackup(text: string): BackupResult {
   const value = parseJson(text)
-  if (value === undefined && text.trimStart().startsWith("{")) {
+  const resemblesBackup = text.trimStart().startsWith("{") || text.includes('"schemaVersion"')
+  if (value === undefined && resemblesBackup) {
     return { error: { code: "incomplete" } }
   }
   if (newerVersionSchema.safeParse(value).success) return { error: { code: "newerVersion" } }
