@@ -32,7 +32,7 @@ export default defineConfig({
     { name: "benchmark", testDir: "scripts/benchmark", workers: 1, timeout: 0 },
   ],
   webServer: {
-    command: `vite preview --outDir dev/dist --port ${PREVIEW_PORT} --strictPort`,
+    command: `sirv dev/dist --port ${PREVIEW_PORT} --quiet`,
     port: PREVIEW_PORT,
   },
 })
